@@ -1,0 +1,24 @@
+import * as z from 'zod';
+import {
+  BREAK_MINUTES_RANGE,
+  CYCLE_COUNT_RANGE,
+  WORK_MINUTES_RANGE,
+} from './limits';
+
+function createRangeSchema(range: { min: number; max: number }) {
+  return z.int().min(range.min).max(range.max);
+}
+
+export const focusSettingsSchema = z.object({
+  workMin: createRangeSchema(WORK_MINUTES_RANGE),
+  breakMin: createRangeSchema(BREAK_MINUTES_RANGE),
+  /** Null means until stopped. */
+  cycles: createRangeSchema(CYCLE_COUNT_RANGE).nullable(),
+});
+export type FocusSettings = z.infer<typeof focusSettingsSchema>;
+
+export const DEFAULT_FOCUS_SETTINGS: FocusSettings = {
+  workMin: 25,
+  breakMin: 5,
+  cycles: 4,
+};

@@ -1,0 +1,99 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.engawa';
+const BRAND_COLOR = '#1A2E59';
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSMicrophoneUsageDescription:
+      'Engawa uses the microphone so that friends in the same space can hear you.',
+    NSPhotoLibraryUsageDescription:
+      'Engawa uses the photo you choose as your profile picture.',
+    NSLocalNetworkUsageDescription:
+      'Engawa connects calls directly to friends on the same network.',
+  },
+  ja: {
+    NSMicrophoneUsageDescription:
+      '同じスペースにいる友だちに声を届けるために、マイクを使用します。',
+    NSPhotoLibraryUsageDescription:
+      '選んだ写真をプロフィール画像として使用します。',
+    NSLocalNetworkUsageDescription:
+      '同じネットワークにいる友だちと通話を直接つなぐために使用します。',
+  },
+};
+
+/** Google's iOS SDK returns to the app through the reversed client ID. */
+function getGoogleSignInPlugins(): [string, object][] {
+  const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+  if (!iosClientId) return [];
+  const iosUrlScheme = iosClientId.split('.').reverse().join('.');
+  return [['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+}
+
+/** `assetsDirectory` is relative to the Expo root that loads the config. */
+export function createExpoConfig(assetsDirectory: string): ExpoConfig {
+  const getIconPath = (name: string) => `${assetsDirectory}/icons/${name}.png`;
+  return {
+    name: 'Engawa',
+    slug: 'engawa',
+    scheme: 'engawa',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: getIconPath('app'),
+    locales: {
+      en: { ios: PERMISSION_TEXTS.en },
+      ja: { ios: PERMISSION_TEXTS.ja },
+    },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      usesAppleSignIn: true,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { ...PERMISSION_TEXTS.en, UIBackgroundModes: ['audio'] },
+    },
+    android: {
+      package: APPLICATION_ID,
+      // A backup would copy the Auth session in AsyncStorage to other devices.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: getIconPath('adaptive-foreground'),
+        monochromeImage: getIconPath('adaptive-monochrome'),
+        backgroundColor: BRAND_COLOR,
+      },
+      // Without it, Android 12 and later may delay a phase notification.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      // Declared by libraries or the template, and unused by the app.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'com.google.android.c2dm.permission.RECEIVE',
+      ],
+    },
+    plugins: [
+      'expo-apple-authentication',
+      // The option adds an Android media service; iOS has UIBackgroundModes above.
+      ['expo-audio', { enableBackgroundPlayback: false }],
+      ['expo-image-picker', { cameraPermission: false }],
+      ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+      [
+        'expo-notifications',
+        { icon: getIconPath('notification'), color: BRAND_COLOR },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: getIconPath('splash'),
+          imageWidth: 120,
+          backgroundColor: '#E4DAD0',
+          dark: { image: getIconPath('splash'), backgroundColor: '#2A2521' },
+        },
+      ],
+      '@react-native-community/datetimepicker',
+      ...getGoogleSignInPlugins(),
+    ],
+  };
+}
+
+export default createExpoConfig('./assets');

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { avatarSizes, radii, useTheme } from '@/styles';
+import { AppText } from './AppText';
+import { Avatar, type AvatarUser } from './Avatar';
+
+const OUTLINE_WIDTH = 2;
+const OVERLAP = 4;
+
+interface AvatarStackProps {
+  users: readonly AvatarUser[];
+  /** Includes the "+N" circle. */
+  maxCircleCount?: number;
+}
+
+export function AvatarStack({ users, maxCircleCount = 4 }: AvatarStackProps) {
+  const { colors } = useTheme();
+  const visibleUsers =
+    users.length > maxCircleCount ? users.slice(0, maxCircleCount - 1) : users;
+  const overflowCount = users.length - visibleUsers.length;
+  const outlineStyle = [styles.outline, { backgroundColor: colors.surface }];
+
+  return (
+    <View aria-hidden style={styles.stack}>
+      {visibleUsers.map((user) => (
+        <View key={user.id} style={outlineStyle}>
+          <Avatar user={user} size={avatarSizes.stack} />
+        </View>
+      ))}
+      {overflowCount > 0 && (
+        <View style={outlineStyle}>
+          <View
+            style={[styles.overflow, { backgroundColor: colors.surfaceMuted }]}
+          >
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color="textSecondary"
+              allowFontScaling={false}
+            >
+              {`+${overflowCount}`}
+            </AppText>
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { flexDirection: 'row', paddingStart: OVERLAP },
+  outline: {
+    padding: OUTLINE_WIDTH,
+    margin: -OUTLINE_WIDTH,
+    marginStart: -OUTLINE_WIDTH - OVERLAP,
+    borderRadius: radii.full,
+  },
+  overflow: {
+    width: avatarSizes.stack,
+    height: avatarSizes.stack,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+});

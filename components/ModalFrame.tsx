@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useTheme } from '@/styles';
+import { PhaseTheme } from './PhaseTheme';
+
+interface ModalFrameProps {
+  isVisible: boolean;
+  label: string;
+  /** Called on a backdrop press, Android back and the VoiceOver escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Centres `children` over a backdrop, in the plain theme and clear of the keyboard. */
+export function ModalFrame({
+  isVisible,
+  label,
+  onClose,
+  children,
+}: ModalFrameProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { backgroundColor: colors.backdrop }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            {
+              paddingTop: insets.top + spacing.lg,
+              paddingBottom: insets.bottom + spacing.lg,
+            },
+          ]}
+        >
+          <View
+            aria-hidden
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <PhaseTheme phase={null}>{children}</PhaseTheme>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+});

@@ -1,0 +1,128 @@
+import { Fragment, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/styles';
+import { AppText } from './AppText';
+import { ConfirmPanel, type Confirmation } from './ConfirmPanel';
+import { Divider } from './Divider';
+import { Icon, type IconName } from './Icon';
+import { ModalFrame } from './ModalFrame';
+import { ModalPanel } from './ModalPanel';
+import { PillButton } from './PillButton';
+import { SettingsRow } from './SettingsRow';
+
+export interface MenuOption {
+  label: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  /** When defined, the option is a radio button. */
+  isSelected?: boolean;
+  /** Shown before `onSelect` runs, in the menu's modal: iOS presents one modal at a time. */
+  confirmation?: Confirmation;
+  /** For an option that opens a system picker, which iOS cannot present from a closing modal. */
+  keepsMenuOpen?: boolean;
+  onSelect: () => void;
+}
+
+interface MenuContentProps {
+  title: string;
+  options: readonly MenuOption[];
+  cancelLabel: string;
+  onClose: () => void;
+}
+
+interface OptionMenuProps extends MenuContentProps {
+  isVisible: boolean;
+}
+
+export function OptionMenu({ isVisible, ...contentProps }: OptionMenuProps) {
+  return (
+    <ModalFrame
+      isVisible={isVisible}
+      label={contentProps.title}
+      onClose={contentProps.onClose}
+    >
+      <MenuContent {...contentProps} />
+    </ModalFrame>
+  );
+}
+
+/** Unmounts with the modal, which resets `unconfirmedOption`. */
+function MenuContent({
+  title,
+  options,
+  cancelLabel,
+  onClose,
+}: MenuContentProps) {
+  const [unconfirmedOption, setUnconfirmedOption] = useState<MenuOption>();
+
+  function selectOption(option: MenuOption) {
+    if (!option.keepsMenuOpen) {
+      onClose();
+    }
+    option.onSelect();
+  }
+
+  if (unconfirmedOption?.confirmation) {
+    return (
+      <ConfirmPanel
+        {...unconfirmedOption.confirmation}
+        cancelLabel={cancelLabel}
+        isDestructive={unconfirmedOption.isDestructive}
+        onConfirm={() => selectOption(unconfirmedOption)}
+        onCancel={onClose}
+      />
+    );
+  }
+
+  return (
+    <ModalPanel style={styles.panel}>
+      <AppText
+        role="heading"
+        variant="heading"
+        align="center"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {options.map((option) => (
+        <Fragment key={option.label}>
+          <Divider />
+          <SettingsRow
+            role={option.isSelected === undefined ? 'button' : 'radio'}
+            aria-checked={option.isSelected}
+            title={option.label}
+            icon={option.icon}
+            isDestructive={option.isDestructive}
+            minHeight={56}
+            trailing={
+              option.isSelected && (
+                <Icon name="checkmark" size={24} color="primary" />
+              )
+            }
+            onPress={() =>
+              option.confirmation
+                ? setUnconfirmedOption(option)
+                : selectOption(option)
+            }
+          />
+        </Fragment>
+      ))}
+      <PillButton
+        label={cancelLabel}
+        variant="muted"
+        style={styles.cancel}
+        onPress={onClose}
+      />
+    </ModalPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { marginTop: 'auto' },
+  title: { padding: spacing.lg },
+  cancel: {
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.sm,
+    marginBottom: spacing.lg,
+  },
+});

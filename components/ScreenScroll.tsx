@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { spacing } from '@/styles';
+
+/** Scrolling content with the screen margins. Buttons work while the keyboard is open. */
+export function ScreenScroll({
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...scrollProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});

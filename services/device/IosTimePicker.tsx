@@ -1,0 +1,22 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useTranslation } from 'react-i18next';
+import { formatClockTime, parseClockTime } from './clockTime';
+import type { TimePickerProps } from './Device';
+
+export function IosTimePicker({
+  value,
+  accessibilityLabel,
+  onChange,
+}: TimePickerProps) {
+  const { i18n } = useTranslation();
+  return (
+    <DateTimePicker
+      mode="time"
+      display="compact"
+      locale={i18n.language}
+      accessibilityLabel={accessibilityLabel}
+      value={parseClockTime(value)}
+      onValueChange={(_event, date) => onChange(formatClockTime(date))}
+    />
+  );
+}

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, useTheme } from '@/styles';
+import { radii, ThemePhaseContext, useTheme } from '@/styles';
 import { Divider, type DividerInset } from './Divider';
 
 interface GroupedRowProps {
@@ -18,13 +18,15 @@ export function GroupedRow({
   children,
 }: GroupedRowProps) {
   const { colors } = useTheme();
+  const phase = useContext(ThemePhaseContext);
+  const borderColor = phase ? colors.surface : colors.border;
   return (
     <View
       style={[
         styles.row,
         isFirst && styles.first,
         isLast && styles.last,
-        { backgroundColor: colors.surface, borderColor: colors.border },
+        { backgroundColor: colors.surface, borderColor },
       ]}
     >
       {!isFirst && <Divider inset={dividerInset} style={styles.divider} />}

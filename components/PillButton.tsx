@@ -41,45 +41,47 @@ export function PillButton({
   );
 
   return (
-    <PressTarget
-      aria-label={label}
-      aria-busy={isPending}
-      disabled={disabled || isPending}
-      style={[{ marginVertical: getTouchTargetMargin(minHeight) }, style]}
-      {...targetProps}
-    >
-      <View
-        style={[
-          styles.pill,
-          {
-            minHeight,
-            backgroundColor: colors[fill],
-            borderColor: colors[outline ?? fill],
-          },
-        ]}
+    <View style={style}>
+      <PressTarget
+        aria-label={label}
+        aria-busy={isPending}
+        disabled={disabled || isPending}
+        style={{ marginVertical: getTouchTargetMargin(minHeight) }}
+        {...targetProps}
       >
-        <View style={[styles.content, { gap }, isPending && styles.hidden]}>
-          {icon && <Icon name={icon} size={iconSize} color={content} />}
-          <AppText
-            variant={textVariant}
-            weight="semibold"
-            color={content}
-            align="center"
-            style={styles.label}
-          >
-            {label}
-          </AppText>
-          {trailingIcon && (
-            <Icon name={trailingIcon} size={iconSize} color={content} />
+        <View
+          style={[
+            styles.pill,
+            {
+              minHeight,
+              backgroundColor: colors[fill],
+              borderColor: colors[outline ?? fill],
+            },
+          ]}
+        >
+          <View style={[styles.content, { gap }, isPending && styles.hidden]}>
+            {icon && <Icon name={icon} size={iconSize} color={content} />}
+            <AppText
+              variant={textVariant}
+              weight="semibold"
+              color={content}
+              align="center"
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+            {trailingIcon && (
+              <Icon name={trailingIcon} size={iconSize} color={content} />
+            )}
+          </View>
+          {isPending && (
+            <View style={[StyleSheet.absoluteFill, styles.content]}>
+              <Spinner color={content} />
+            </View>
           )}
         </View>
-        {isPending && (
-          <View style={[StyleSheet.absoluteFill, styles.content]}>
-            <Spinner color={content} />
-          </View>
-        )}
-      </View>
-    </PressTarget>
+      </PressTarget>
+    </View>
   );
 }
 

@@ -29,25 +29,27 @@ export function RoundButton({
   );
 
   return (
-    <PressTarget
-      aria-label={label}
-      style={[styles.target, { margin: getTouchTargetMargin(size) }, style]}
-      {...targetProps}
-    >
-      <View
-        style={[
-          styles.circle,
-          {
-            width: size,
-            height: size,
-            backgroundColor: colors[fill],
-            borderColor: colors[outline ?? fill],
-          },
-        ]}
+    <View style={style}>
+      <PressTarget
+        aria-label={label}
+        style={[styles.target, { margin: getTouchTargetMargin(size) }]}
+        {...targetProps}
       >
-        <Icon name={icon} size={iconSize} color={content} />
-      </View>
-    </PressTarget>
+        <View
+          style={[
+            styles.circle,
+            {
+              width: size,
+              height: size,
+              backgroundColor: colors[fill],
+              borderColor: colors[outline ?? fill],
+            },
+          ]}
+        >
+          <Icon name={icon} size={iconSize} color={content} />
+        </View>
+      </PressTarget>
+    </View>
   );
 }
 

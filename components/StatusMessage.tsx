@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.xxl },
   icon: { alignSelf: 'center', marginBottom: spacing.sm },
   text: { paddingHorizontal: spacing.lg },
-  action: { marginTop: spacing.md },
+  action: { marginTop: spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import {
   getTouchTargetMargin,
   typography,
@@ -25,15 +26,17 @@ export function TextLink({
 }: TextLinkProps) {
   const marginVertical = getTouchTargetMargin(typography[variant].lineHeight);
   return (
-    <PressTarget style={[{ marginVertical }, style]} {...targetProps}>
-      <AppText
-        variant={variant}
-        weight={weight}
-        color={targetProps.disabled ? 'textDisabled' : color}
-        align="center"
-      >
-        {label}
-      </AppText>
-    </PressTarget>
+    <View style={style}>
+      <PressTarget style={{ marginVertical }} {...targetProps}>
+        <AppText
+          variant={variant}
+          weight={weight}
+          color={targetProps.disabled ? 'textDisabled' : color}
+          align="center"
+        >
+          {label}
+        </AppText>
+      </PressTarget>
+    </View>
   );
 }

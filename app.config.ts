@@ -14,11 +14,11 @@ const PERMISSION_TEXTS = {
   },
   ja: {
     NSMicrophoneUsageDescription:
-      '同じスペースにいる友だちに声を届けるために、マイクを使用します。',
+      '同じスペースにいるフレンドに声を届けるために、マイクを使用します。',
     NSPhotoLibraryUsageDescription:
       '選んだ写真をプロフィール画像として使用します。',
     NSLocalNetworkUsageDescription:
-      '同じネットワークにいる友だちと通話を直接つなぐために使用します。',
+      '同じネットワークにいるフレンドと通話を直接つなぐために使用します。',
   },
 };
 

@@ -1,7 +1,15 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text } from 'react-native';
+import { Pressable, StyleSheet, Text } from 'react-native';
+import {
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '@/styles';
 import { formatClockTime, parseClockTime } from './clockTime';
 import type { TimePickerProps } from './Device';
 
@@ -12,6 +20,7 @@ export function AndroidTimePicker({
   onChange,
 }: TimePickerProps) {
   const { i18n } = useTranslation();
+  const { colors } = useTheme();
   const [{ uses24hourClock }] = useCalendars();
   const is24Hour = uses24hourClock ?? true;
   const date = parseClockTime(value);
@@ -37,8 +46,29 @@ export function AndroidTimePicker({
       accessibilityLabel={accessibilityLabel}
       accessibilityValue={{ text: timeText }}
       onPress={openDialog}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <Text>{timeText}</Text>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[
+          styles.chip,
+          { color: colors.text, backgroundColor: colors.surfaceMuted },
+        ]}
+      >
+        {timeText}
+      </Text>
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  chip: {
+    ...typography.body,
+    fontVariant: ['tabular-nums'],
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+  },
+});

@@ -1,12 +1,8 @@
 import type { FirebaseApp } from 'firebase/app';
-import {
-  connectAuthEmulator,
-  initializeAuth,
-  type Persistence,
-} from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
-import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
-import { FUNCTIONS_REGION } from '@/domain/callables';
+import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 import type { FirebaseServices } from '@/services/firebase/FirebaseServices';
 import type { Ports } from './ports';
 
@@ -21,9 +17,10 @@ export function connectFirebase(
   app: FirebaseApp,
   { host, ports, persistence }: ConnectionOptions,
 ): FirebaseServices {
-  const auth = initializeAuth(app, { persistence });
-  const firestore = getFirestore(app);
-  const functions = getFunctions(app, FUNCTIONS_REGION);
+  const { auth, firestore, functions } = createFirebaseServices(
+    app,
+    persistence,
+  );
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, {
     disableWarnings: true,
   });

@@ -7,8 +7,11 @@ export interface EntryAlert {
 }
 
 export interface PushGateway {
-  /** Starts delivery for the signed-in user and returns a new device token. */
-  register(): Promise<string>;
+  /**
+   * Starts delivery for the signed-in user and returns a new device token.
+   * `getServerTimeMs` lets the gateway drop alerts that have expired.
+   */
+  register(getServerTimeMs: () => Promise<number>): Promise<string>;
   unregister(): void;
   /** An alert arrived while the app was in the foreground. */
   onReceive(listener: (alert: EntryAlert) => void): Unsubscribe;

@@ -1,0 +1,3 @@
+export function ProfileSetupScreen(_props: { suggestedName: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FocusSummaryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FriendSpacesScreen() {
+  return null;
+}

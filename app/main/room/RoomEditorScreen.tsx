@@ -1,0 +1,3 @@
+export function RoomEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SpaceScreen() {
+  return null;
+}

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import type { KeyValueStorage } from './device/Device';
+import { logFailure } from './logFailure';
+
+const FORMAT_VERSION = 1;
+
+export interface StoredValue<Value> {
+  /** Resolves to null when nothing valid is stored. */
+  load(): Promise<Value | null>;
+  save(value: Value): Promise<void>;
+  remove(): Promise<void>;
+}
+
+/** A versioned, schema-checked JSON value. Storage failures are logged, not thrown. */
+export function createStoredValue<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<Value>,
+): StoredValue<Value> {
+  const envelopeSchema = z.object({
+    version: z.literal(FORMAT_VERSION),
+    value: schema,
+  });
+  return {
+    async load() {
+      try {
+        const json = await storage.getItem(key);
+        return json ? envelopeSchema.parse(JSON.parse(json)).value : null;
+      } catch (error) {
+        logFailure(`Loading "${key}"`)(error);
+        return null;
+      }
+    },
+    save: (value) =>
+      storage
+        .setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }))
+        .catch(logFailure(`Saving "${key}"`)),
+    remove: () =>
+      storage.removeItem(key).catch(logFailure(`Removing "${key}"`)),
+  };
+}

@@ -63,8 +63,9 @@ export async function seedDemoData(): Promise<HeadlessUser[]> {
   );
 
   await addFriends(hana, [kai, mio, ren, sora, yui, emi, nao]);
-  await addFriends(mio, [kai, ren, sora]);
-  await addFriends(yui, [kai, ...yuiGuests]);
+  await addFriends(kai, [emi, nao]);
+  await addFriends(mio, [kai, ren, sora, emi, nao]);
+  await addFriends(yui, [kai, emi, nao, ...yuiGuests]);
   await riku.call('requestFriend', { friendCode: hana.friendCode });
 
   const thesisRoomId = await createRoom(hana, 'Thesis crew', [
@@ -81,6 +82,8 @@ export async function seedDemoData(): Promise<HeadlessUser[]> {
     kai,
     ren,
     sora,
+    emi,
+    nao,
   ]);
   await seedFocusHistory(thesisRoomId, hana, kai);
 

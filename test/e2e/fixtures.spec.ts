@@ -60,7 +60,7 @@ test('openApp starts signed in as the given user', async ({
 test('openApp omits the dev panel by default', async ({ openApp }) => {
   const page = await openApp();
 
-  await expect(page.locator('#root > *')).toBeVisible();
+  await expect(page.locator('#root > *').first()).toBeVisible();
   await expect(page.getByRole('toolbar', { name: 'Dev panel' })).toBeHidden();
 });
 

@@ -2,6 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Chime } from '@/services/device/Device';
+import { encodeWav } from './encodeWav';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/chimes');
 const SAMPLE_RATE_HZ = 22_050;
@@ -86,29 +87,10 @@ function synthesizeMelody(melody: Melody): number[] {
   return samples.map((sample) => (sample / peak) * PEAK_AMPLITUDE);
 }
 
-/** Encodes `samples` in [-1, 1] as 16-bit mono PCM. */
-function encodeWav(samples: number[]): Buffer {
-  const dataByteCount = samples.length * 2;
-  const wav = Buffer.alloc(44 + dataByteCount);
-  wav.write('RIFF', 0);
-  wav.writeUInt32LE(wav.length - 8, 4);
-  wav.write('WAVEfmt ', 8);
-  wav.writeUInt32LE(16, 16); // format chunk size
-  wav.writeUInt16LE(1, 20); // PCM
-  wav.writeUInt16LE(1, 22); // channel count
-  wav.writeUInt32LE(SAMPLE_RATE_HZ, 24);
-  wav.writeUInt32LE(SAMPLE_RATE_HZ * 2, 28); // bytes per second
-  wav.writeUInt16LE(2, 32); // bytes per frame
-  wav.writeUInt16LE(16, 34); // bits per sample
-  wav.write('data', 36);
-  wav.writeUInt32LE(dataByteCount, 40);
-  for (const [index, sample] of samples.entries()) {
-    wav.writeInt16LE(Math.round(sample * 0x7fff), 44 + index * 2);
-  }
-  return wav;
-}
-
 for (const [chime, melody] of Object.entries(MELODIES)) {
   const outputPath = path.join(OUTPUT_DIRECTORY, `${chime}.wav`);
-  writeFileSync(outputPath, encodeWav(synthesizeMelody(melody)));
+  writeFileSync(
+    outputPath,
+    encodeWav(synthesizeMelody(melody), SAMPLE_RATE_HZ),
+  );
 }

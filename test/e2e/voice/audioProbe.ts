@@ -1,0 +1,99 @@
+/**
+ * Runs inside the engine page and defines `window.audioProbe`. It observes the
+ * browser's own objects, so the engine has no test hook. It must stay
+ * self-contained: Playwright serialises it.
+ */
+export function installAudioProbe() {
+  if (window.name !== 'voice-engine') return;
+  const SAMPLE_INTERVAL_MS = 20;
+  const AUDIBLE_DB = -60;
+  const TONE_STEP_HZ = 100;
+
+  const connections = [];
+  const capturedTracks = [];
+  const analysers = new WeakMap();
+  const firstHeardAtMs = {};
+  const lastHeardAtMs = {};
+  const context = new AudioContext();
+
+  // Keeps all test traffic on the loopback interface.
+  const isRemoteCandidate = (line) =>
+    line.includes('candidate:') && !line.includes(' 127.0.0.1 ');
+
+  window.RTCPeerConnection = class extends RTCPeerConnection {
+    constructor(configuration) {
+      super(configuration);
+      connections.push(this);
+    }
+    setRemoteDescription({ type, sdp }) {
+      const lines = sdp
+        .split('\r\n')
+        .filter((line) => !isRemoteCandidate(line));
+      return super.setRemoteDescription({ type, sdp: lines.join('\r\n') });
+    }
+    async addIceCandidate(init) {
+      if (!isRemoteCandidate(init.candidate)) await super.addIceCandidate(init);
+    }
+  };
+
+  const { mediaDevices } = navigator;
+  const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+  mediaDevices.getUserMedia = async (constraints) => {
+    const stream = await getUserMedia(constraints);
+    capturedTracks.push(...stream.getTracks());
+    return stream;
+  };
+
+  function getAnalyser(stream) {
+    if (!analysers.has(stream)) {
+      const analyser = new AnalyserNode(context, { smoothingTimeConstant: 0 });
+      context.createMediaStreamSource(stream).connect(analyser);
+      analysers.set(stream, analyser);
+    }
+    return analysers.get(stream);
+  }
+
+  function samplePlayer(player) {
+    if (player.paused || player.muted) return;
+    const analyser = getAnalyser(player.srcObject);
+    const spectrumDb = new Float32Array(analyser.frequencyBinCount);
+    analyser.getFloatFrequencyData(spectrumDb);
+    const peakDb = Math.max(...spectrumDb);
+    if (peakDb < AUDIBLE_DB) return;
+    const peakHz =
+      (spectrumDb.indexOf(peakDb) * context.sampleRate) / analyser.fftSize;
+    const toneHz = Math.round(peakHz / TONE_STEP_HZ) * TONE_STEP_HZ;
+    lastHeardAtMs[toneHz] = Date.now();
+    firstHeardAtMs[toneHz] ??= Date.now();
+  }
+
+  setInterval(
+    () => document.querySelectorAll('audio').forEach(samplePlayer),
+    SAMPLE_INTERVAL_MS,
+  );
+
+  window.audioProbe = {
+    /** The epoch time at which each tone was first played. */
+    firstHeardAtMs,
+    /** Resolves to the tones that are played during the next `durationMs`. */
+    async recordTones(durationMs) {
+      const startMs = Date.now();
+      await new Promise((resolve) => setTimeout(resolve, durationMs));
+      return Object.keys(lastHeardAtMs)
+        .map(Number)
+        .filter((toneHz) => lastHeardAtMs[toneHz] >= startMs);
+    },
+    getCaptureStates: () => capturedTracks.map((track) => track.readyState),
+    /** Resolves to the statistics of type `type` of every open connection. */
+    async getStats(type) {
+      const reports = await Promise.all(
+        connections
+          .filter(({ signalingState }) => signalingState !== 'closed')
+          .map((connection) => connection.getStats()),
+      );
+      return reports
+        .flatMap((report) => [...report.values()])
+        .filter((stats) => stats.type === type);
+    },
+  };
+}

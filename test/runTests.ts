@@ -17,7 +17,12 @@ async function serveWebExport(): Promise<void> {
   const outputDirectory = path.join(getOutputDirectory(), 'web');
   await runProcess(
     'expo',
-    ['export', '--platform=web', `--output-dir=${outputDirectory}`],
+    [
+      'export',
+      '--platform=web',
+      '--no-minify',
+      `--output-dir=${outputDirectory}`,
+    ],
     { cwd: DEV_DIRECTORY },
   );
   const server = express().use(express.static(outputDirectory));

@@ -17,6 +17,10 @@ export const focusSettingsSchema = z.object({
 });
 export type FocusSettings = z.infer<typeof focusSettingsSchema>;
 
+/** How a phase change is signalled. `sound` also vibrates. */
+export const focusSignalSchema = z.enum(['sound', 'vibration', 'off']);
+export type FocusSignal = z.infer<typeof focusSignalSchema>;
+
 export const DEFAULT_FOCUS_SETTINGS: FocusSettings = {
   workMin: 25,
   breakMin: 5,

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   DEFAULT_FOCUS_SETTINGS,
   focusSettingsSchema,
+  focusSignalSchema,
 } from '@/domain/focusSettings';
 import { type Language, languageSchema } from '@/domain/language';
 import type { Device } from '@/services/device/Device';
@@ -11,8 +12,7 @@ import { createStoredValue } from '@/services/storedValue';
 const preferencesSchema = z.object({
   /** Null follows the device. */
   languageChoice: languageSchema.nullable(),
-  /** How a phase change is signalled. `sound` also vibrates. */
-  focusSignal: z.enum(['sound', 'vibration', 'off']),
+  focusSignal: focusSignalSchema,
   lastFocusSettings: focusSettingsSchema,
 });
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,6 +1,7 @@
 import type { AuthCredential } from 'firebase/auth';
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { FocusSignal } from '@/domain/focusSettings';
 import type { Language } from '@/domain/language';
 import type { Unsubscribe } from '@/services/emitter';
 
@@ -41,7 +42,7 @@ export interface LocalNotification {
 
 export interface ScheduledNotification extends LocalNotification {
   delayMs: number;
-  hasSound: boolean;
+  signal: FocusSignal;
 }
 
 export interface LocalNotifications {

@@ -32,8 +32,8 @@ beforeEach(() => {
   );
 });
 
-function createScheduled(delayMs, hasSound = true) {
-  return { title: 'Break', spaceId: 'space1', delayMs, hasSound };
+function createScheduled(delayMs, signal = 'sound') {
+  return { title: 'Break', spaceId: 'space1', delayMs, signal };
 }
 
 function getPendingSeconds() {
@@ -93,17 +93,23 @@ describe('replaceScheduled', () => {
     expect(getPendingSeconds()).toEqual([2]);
   });
 
-  test('uses a channel without sound when hasSound is false', async () => {
-    await createLocalNotifications().replaceScheduled([
-      createScheduled(1000, false),
-    ]);
-    const [{ content, trigger }] = pendingRequests;
-    expect(content.sound).toBe(false);
-    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
-      trigger.channelId,
-      expect.objectContaining({ sound: null }),
-    );
-  });
+  test.each([
+    ['vibration', true],
+    ['off', false],
+  ])(
+    'uses a channel without sound for the signal %s',
+    async (signal, enableVibrate) => {
+      await createLocalNotifications().replaceScheduled([
+        createScheduled(1000, signal),
+      ]);
+      const [{ content, trigger }] = pendingRequests;
+      expect(content.sound).toBe(false);
+      expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+        trigger.channelId,
+        expect.objectContaining({ sound: null, enableVibrate }),
+      );
+    },
+  );
 });
 
 test('present posts at once on the entry alert channel', async () => {

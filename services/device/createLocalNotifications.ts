@@ -25,14 +25,14 @@ function scheduleNotification(
   notification: ScheduledNotification,
   elapsedMs: number,
 ): Promise<string> {
-  const { delayMs, hasSound } = notification;
+  const { delayMs, signal } = notification;
   return Notifications.scheduleNotificationAsync({
-    content: createContent(notification, hasSound),
+    content: createContent(notification, signal === 'sound'),
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
       // iOS rejects an interval of 0.
       seconds: Math.max(1, Math.ceil((delayMs - elapsedMs) / SECOND_MS)),
-      channelId: (hasSound ? 'focus' : 'focus-silent') satisfies ChannelId,
+      channelId: `focus-${signal}` satisfies ChannelId,
     },
   });
 }

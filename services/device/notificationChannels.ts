@@ -1,22 +1,26 @@
 import {
   AndroidImportance,
+  type NotificationChannelInput,
   setNotificationChannelAsync,
 } from 'expo-notifications';
+import type { FocusSignal } from '@/domain/focusSettings';
 import type { Language } from '@/domain/language';
 
-export type ChannelId = 'entry-alerts' | 'focus' | 'focus-silent';
+export type ChannelId = 'entry-alerts' | `focus-${FocusSignal}`;
 
 /** Android shows these in its own settings, so they follow the system language. */
 const CHANNEL_NAMES: Record<Language, Record<ChannelId, string>> = {
   en: {
     'entry-alerts': 'Entry alerts',
-    focus: 'Focus timer',
-    'focus-silent': 'Focus timer (no sound)',
+    'focus-sound': 'Focus timer',
+    'focus-vibration': 'Focus timer (vibration only)',
+    'focus-off': 'Focus timer (silent)',
   },
   ja: {
     'entry-alerts': '入室通知',
-    focus: '集中タイマー',
-    'focus-silent': '集中タイマー(音なし)',
+    'focus-sound': '集中タイマー',
+    'focus-vibration': '集中タイマー（バイブのみ）',
+    'focus-off': '集中タイマー（サイレント）',
   },
 };
 
@@ -25,7 +29,10 @@ const CHANNEL_NAMES: Record<Language, Record<ChannelId, string>> = {
  * once a channel exists. Does nothing on iOS.
  */
 export async function registerChannels(language: Language): Promise<void> {
-  const registerChannel = (id: ChannelId, options?: { sound: null }) =>
+  const registerChannel = (
+    id: ChannelId,
+    options?: Partial<NotificationChannelInput>,
+  ) =>
     setNotificationChannelAsync(id, {
       name: CHANNEL_NAMES[language][id],
       importance: AndroidImportance.HIGH,
@@ -34,7 +41,8 @@ export async function registerChannels(language: Language): Promise<void> {
     });
   await Promise.all([
     registerChannel('entry-alerts'),
-    registerChannel('focus'),
-    registerChannel('focus-silent', { sound: null }),
+    registerChannel('focus-sound'),
+    registerChannel('focus-vibration', { sound: null }),
+    registerChannel('focus-off', { sound: null, enableVibrate: false }),
   ]);
 }

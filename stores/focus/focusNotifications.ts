@@ -35,7 +35,7 @@ export function startFocusNotifications(
           minutes: kind === 'work' ? session.workMin : session.breakMin,
         }),
         delayMs: phase.endMs - nowMs,
-        hasSound: preferences.getState().focusSignal === 'sound',
+        signal: preferences.getState().focusSignal,
       });
       phase = nextPhase;
     }

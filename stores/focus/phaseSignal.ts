@@ -1,11 +1,11 @@
+import type { FocusSignal } from '@/domain/focusSettings';
 import type { Chime, Device } from '@/services/device/Device';
 import { logFailure } from '@/services/logFailure';
-import type { Preferences } from '../preferencesStore';
 
 /** Plays `chime` as `focusSignal` allows, and resolves to whether it was audible. */
 export async function playPhaseSignal(
   device: Device,
-  focusSignal: Preferences['focusSignal'],
+  focusSignal: FocusSignal,
   chime: Chime,
 ): Promise<boolean> {
   if (focusSignal === 'off') return false;

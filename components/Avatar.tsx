@@ -1,18 +1,13 @@
 import { Image } from 'expo-image';
 import { StyleSheet, Text, View } from 'react-native';
+import type { Person } from '@/domain/models';
 import { getInitial } from '@/domain/text';
 import { avatarSizes, fontWeights, getAvatarColor, radii } from '@/styles';
 
 const INITIAL_TO_DIAMETER_RATIO = 0.4;
 
-export interface AvatarUser {
-  id: string;
-  displayName: string;
-  avatarUrl?: string | null;
-}
-
 interface AvatarProps {
-  user: AvatarUser;
+  user: Person;
   size?: number;
 }
 
@@ -21,7 +16,7 @@ interface AvatarProps {
  * Hidden from screen readers: the adjacent text carries the name.
  */
 export function Avatar({ user, size = avatarSizes.row }: AvatarProps) {
-  const { fill, initial } = getAvatarColor(user.id);
+  const { fill, initial } = getAvatarColor(user.userId);
   return (
     <View
       aria-hidden
@@ -42,7 +37,7 @@ export function Avatar({ user, size = avatarSizes.row }: AvatarProps) {
       {user.avatarUrl ? (
         <Image
           source={{ uri: user.avatarUrl }}
-          recyclingKey={user.id}
+          recyclingKey={user.userId}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

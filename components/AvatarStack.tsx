@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import type { Person } from '@/domain/models';
 import { avatarSizes, radii, useTheme } from '@/styles';
 import { AppText } from './AppText';
-import { Avatar, type AvatarUser } from './Avatar';
+import { Avatar } from './Avatar';
 
 const OUTLINE_WIDTH = 2;
 const OVERLAP = 4;
 
 interface AvatarStackProps {
-  users: readonly AvatarUser[];
+  users: readonly Person[];
   /** Includes the "+N" circle. */
   maxCircleCount?: number;
 }
@@ -22,7 +23,7 @@ export function AvatarStack({ users, maxCircleCount = 4 }: AvatarStackProps) {
   return (
     <View aria-hidden style={styles.stack}>
       {visibleUsers.map((user) => (
-        <View key={user.id} style={outlineStyle}>
+        <View key={user.userId} style={outlineStyle}>
           <Avatar user={user} size={avatarSizes.stack} />
         </View>
       ))}

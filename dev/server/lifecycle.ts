@@ -23,6 +23,8 @@ export function startProcess(
   commandArguments: string[],
   options: SpawnOptions = {},
 ): ChildProcess {
+  if (isExiting)
+    throw new Error(`"${command}" was not started: the script is exiting.`);
   const child = spawn(command, commandArguments, {
     stdio: 'inherit',
     ...options,

@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+import { setLogLevel } from 'firebase/firestore';
 import { SIGN_IN_ACCOUNTS } from '@/dev/demoAccounts';
 import { getPorts, LOOPBACK_HOST } from '@/dev/ports';
 import { createPeerRouter } from '@/dev/seed/createPeerRouter';
@@ -46,6 +47,7 @@ function runMetro(port: number, isLan: boolean, voice: string): Promise<void> {
         EXPO_PUBLIC_VOICE: voice,
         REACT_NATIVE_PACKAGER_HOSTNAME: process.env.PUBLIC_HOST,
         // Stops the Expo CLI from downloading its standalone debugger at start-up.
+        // It also turns off the CLI's QR code and key commands.
         EXPO_UNSTABLE_HEADLESS: '1',
       },
     },
@@ -79,6 +81,8 @@ runScript(async () => {
   );
 
   if (!flags['no-seed']) {
+    // Each simulated client would log its closed stream when the emulator stops.
+    setLogLevel('silent');
     console.log('Seeding the demo data…');
     const simulatedUsers = await seedDemoData();
     controlServer.use(createPeerRouter(simulatedUsers));

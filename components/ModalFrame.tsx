@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '@/styles';
+import { ModalOverlayContext } from './ModalOverlayContext';
 import { PhaseTheme } from './PhaseTheme';
 
 interface ModalFrameProps {
@@ -21,6 +22,7 @@ export function ModalFrame({
 }: ModalFrameProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const overlay = useContext(ModalOverlayContext);
 
   return (
     <Modal
@@ -52,7 +54,10 @@ export function ModalFrame({
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
-          <PhaseTheme phase={null}>{children}</PhaseTheme>
+          <PhaseTheme phase={null}>
+            {children}
+            {overlay}
+          </PhaseTheme>
         </View>
       </KeyboardAvoidingView>
     </Modal>

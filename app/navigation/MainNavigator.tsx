@@ -1,6 +1,8 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { ModalOverlayContext } from '@/components/ModalOverlayContext';
 import { FocusHistoryScreen } from '../main/focus/FocusHistoryScreen';
 import { FocusSignalScreen } from '../main/focus/FocusSignalScreen';
 import { FocusSummaryScreen } from '../main/focus/FocusSummaryScreen';
@@ -23,6 +25,8 @@ const Stack = createNativeStackNavigator<MainRoutes>();
 // screens are cards that only animate like one.
 const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
+const MICROPHONE_NOTICE = <MicrophoneNoticeOverlay />;
+
 export function MainNavigator() {
   const navigation = useNavigationContainerRef<MainRoutes>();
   const [isReady, setIsReady] = useState(false);
@@ -31,22 +35,29 @@ export function MainNavigator() {
       ref={navigation}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Space" component={SpaceScreen} />
-        <Stack.Screen name="FriendSpaces" component={FriendSpacesScreen} />
-        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-        <Stack.Screen name="FriendAlerts" component={FriendAlertsScreen} />
-        <Stack.Screen name="Language" component={LanguageScreen} />
-        <Stack.Screen name="FocusSignal" component={FocusSignalScreen} />
-        <Stack.Screen name="FocusHistory" component={FocusHistoryScreen} />
-        <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
-          <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
-          <Stack.Screen name="FocusSummary" component={FocusSummaryScreen} />
-        </Stack.Group>
-      </Stack.Navigator>
-      <MicrophoneNoticeOverlay />
+      <ModalOverlayContext value={MICROPHONE_NOTICE}>
+        <BottomSheetModalProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Space" component={SpaceScreen} />
+            <Stack.Screen name="FriendSpaces" component={FriendSpacesScreen} />
+            <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="FriendAlerts" component={FriendAlertsScreen} />
+            <Stack.Screen name="Language" component={LanguageScreen} />
+            <Stack.Screen name="FocusSignal" component={FocusSignalScreen} />
+            <Stack.Screen name="FocusHistory" component={FocusHistoryScreen} />
+            <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
+              <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
+              <Stack.Screen
+                name="FocusSummary"
+                component={FocusSummaryScreen}
+              />
+            </Stack.Group>
+          </Stack.Navigator>
+        </BottomSheetModalProvider>
+      </ModalOverlayContext>
+      {MICROPHONE_NOTICE}
       {isReady && <NavigationEffects navigation={navigation} />}
     </ThemedNavigationContainer>
   );

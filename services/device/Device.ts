@@ -84,6 +84,7 @@ export interface Device {
   signInProviders: SignInProvider[];
   getLanguage(): Language;
   getTimeZone(): string;
+  uses24HourClock(): boolean;
   createId(): string;
   /** Resolves once playback has started, and rejects if it cannot. */
   playChime(chime: Chime): Promise<void>;

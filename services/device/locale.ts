@@ -13,3 +13,7 @@ export function getLanguage(): Language {
 export function getTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
 }
+
+export function uses24HourClock(): boolean {
+  return getCalendars()[0].uses24hourClock ?? true;
+}

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import type { Device } from './Device';
-import { getLanguage, getTimeZone } from './locale';
+import { getLanguage, getTimeZone, uses24HourClock } from './locale';
 import { pickAvatar } from './pickAvatar';
 import { playChime } from './playChime';
 
@@ -11,6 +11,7 @@ export const portableAdapters = {
   storage: AsyncStorage,
   getLanguage,
   getTimeZone,
+  uses24HourClock,
   createId: randomUUID,
   playChime,
   pickAvatar,

@@ -68,6 +68,7 @@ export function createFakeDevice({
     signInProviders,
     getLanguage: () => language,
     getTimeZone: () => 'Asia/Tokyo',
+    uses24HourClock: () => false,
     createId: () => `id-${++idCount}`,
     playChime: jest.fn(async () => {}),
     playHaptic: jest.fn(),

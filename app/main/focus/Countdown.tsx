@@ -1,0 +1,39 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { type PhaseProps, useRemainingTime } from './useRemainingTime';
+
+type CountdownProps = PhaseProps & ComponentProps<typeof AppText>;
+
+/** The time left as m:ss. Its accessibility label changes once a minute. */
+export function Countdown({
+  session,
+  phase,
+  style,
+  ...textProps
+}: CountdownProps) {
+  const { t } = useTranslation();
+  const { remainingMs } = useRemainingTime({ session, phase }, SECOND_MS);
+  const minutes = Math.floor(remainingMs / MINUTE_MS);
+  const seconds = (remainingMs % MINUTE_MS) / SECOND_MS;
+
+  return (
+    <AppText
+      role="timer"
+      aria-label={t('focus.timerLabel', {
+        phase: t(`focus.phase.${phase.kind}`),
+        count: Math.ceil(remainingMs / MINUTE_MS),
+      })}
+      style={[styles.digits, style]}
+      {...textProps}
+    >
+      {`${minutes}:${String(seconds).padStart(2, '0')}`}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useFocus } from '@/hooks/useStores';
+import { FocusSetupForm } from './FocusSetupForm';
+import { SheetFrame } from './SheetFrame';
+import { useGoalDraft } from './useGoalDraft';
+
+const CONTENT_HEIGHT = 680;
+
+interface FocusSetupSheetProps {
+  isOpen: boolean;
+  currentGoal: string;
+  onClose(): void;
+}
+
+/** Closes when a session starts, whoever started it. A typed goal applies to that session. */
+export function FocusSetupSheet({
+  isOpen,
+  currentGoal,
+  onClose,
+}: FocusSetupSheetProps) {
+  const goalDraft = useGoalDraft(currentGoal);
+  const hasSession = useFocus((state) => state.session !== null);
+
+  const joinSession = useEffectEvent(() => {
+    if (!isOpen) return;
+    goalDraft.save();
+    onClose();
+  });
+  useEffect(() => {
+    if (hasSession) joinSession();
+  }, [hasSession]);
+
+  if (!isOpen) return null;
+  return (
+    <SheetFrame contentHeight={CONTENT_HEIGHT} onClose={onClose}>
+      <FocusSetupForm goalDraft={goalDraft} onClose={onClose} />
+    </SheetFrame>
+  );
+}

@@ -5,8 +5,6 @@ const callTokenSchema = z.object({
   spaceId: idSchema,
   userId: idSchema,
   entryId: idSchema,
-  /** Server time at issue, for expiry times that do not depend on the device clock. */
-  issuedAtMs: z.number(),
   iceServers: z.array(
     z.object({
       urls: z.array(z.string()),

@@ -10,7 +10,6 @@ const CALL_TOKEN = encodeCallToken({
   spaceId: 'space',
   userId: 'aya',
   entryId: 'aya-1',
-  issuedAtMs: 0,
   iceServers: [],
 });
 const BEN = { userId: 'ben', entryId: 'ben-1' };

@@ -118,7 +118,6 @@ export async function enterSpace(backend: Backend, request: EntryRequest) {
     spaceId,
     userId,
     entryId,
-    issuedAtMs: serverTimeMs,
     iceServers: issueIceServers(iceServerConfigs, userId, serverTimeMs),
   });
   return { callToken, serverTimeMs };

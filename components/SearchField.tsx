@@ -9,6 +9,7 @@ interface SearchFieldProps {
   label: string;
   clearLabel: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
@@ -16,6 +17,7 @@ export function SearchField({
   label,
   clearLabel,
   value,
+  autoFocus,
   onChangeText,
 }: SearchFieldProps) {
   const { colors } = useTheme();
@@ -27,6 +29,7 @@ export function SearchField({
         aria-label={label}
         placeholder={label}
         value={value}
+        autoFocus={autoFocus}
         onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}

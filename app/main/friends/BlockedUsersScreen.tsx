@@ -1,3 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { PillButton } from '@/components/PillButton';
+import type { Contact } from '@/domain/models';
+import { useAction } from '@/hooks/useAction';
+import { useUserStores } from '@/hooks/useStores';
+import { SubScreenFrame } from '../settings/SubScreenFrame';
+import { EmptyContactList } from './EmptyContactList';
+import { PersonActionsRow } from './PersonActionsRow';
+import { PersonList } from './PersonList';
+import { useContactSearch } from './useContactSearch';
+
 export function BlockedUsersScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { matches: blockedContacts } = useContactSearch('blocked');
+  return (
+    <SubScreenFrame title={t('friends.blocked.title')}>
+      <PersonList
+        people={blockedContacts}
+        description={t('friends.blocked.description')}
+        renderRow={(contact) => <BlockedUserRow contact={contact} />}
+        ListEmptyComponent={
+          <EmptyContactList
+            icon="ban-outline"
+            title={t('friends.blocked.emptyTitle')}
+            message={t('friends.blocked.emptyMessage')}
+          />
+        }
+      />
+    </SubScreenFrame>
+  );
+}
+
+function BlockedUserRow({ contact }: { contact: Contact }) {
+  const { t } = useTranslation();
+  const { social } = useUserStores();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const unblock = useAction(() => social.unblockUser(contact.userId));
+
+  return (
+    <>
+      <PersonActionsRow person={contact}>
+        <PillButton
+          label={t('friends.blocked.unblock')}
+          accessibilityHint={contact.displayName}
+          variant="muted"
+          size="small"
+          onPress={() => {
+            unblock.clearError();
+            setIsConfirming(true);
+          }}
+        />
+      </PersonActionsRow>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('friends.blocked.unblockTitle', { name: contact.displayName })}
+        message={t('friends.blocked.unblockMessage')}
+        confirmLabel={t('friends.blocked.unblock')}
+        cancelLabel={t('common.cancel')}
+        isPending={unblock.isPending}
+        errorMessage={unblock.errorText}
+        onConfirm={() => unblock.run()}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
 }

@@ -1,1 +1,45 @@
-export const home = {} as const;
+export const home = {
+  newRoom: 'New Room',
+  sections: {
+    working: 'Friends working now',
+    own: 'My spaces',
+    friends: 'Friends’ spaces',
+  },
+  seeAll: 'See all',
+  asOf: 'As of {{time}}',
+  asOfDate: 'As of {{date}}, {{time}}',
+  enter: 'Enter',
+  return: 'Return',
+  openToFriends: 'Open to all my friends',
+  roomFriends_zero: 'Room · Only me',
+  roomFriends_one: 'Room · {{count}} friend',
+  roomFriends_other: 'Room · {{count}} friends',
+  nameSeparator: ', ',
+  nameAndOthers_one: '{{name}} and {{count}} other',
+  nameAndOthers_other: '{{name}} and {{count}} others',
+  nobodyWorking: {
+    title: 'It’s quiet right now',
+    message: 'Enter a space and we’ll let your friends know.',
+  },
+  noFriends: {
+    title: 'Add a friend to start working together',
+    message: 'Swap friend codes once. After that, drop in whenever you like.',
+    action: 'Add a friend',
+  },
+  noCache: {
+    title: 'Nothing to show yet',
+    message: 'Your spaces will appear as soon as you’re back online.',
+  },
+  listenerError: {
+    title: 'Reconnecting…',
+    message: 'We can’t update your spaces right now.',
+  },
+  search: {
+    label: 'Search spaces and friends',
+    clear: 'Clear search',
+    noMatchTitle: 'No matching spaces',
+    noMatchMessage: 'Try a friend’s name or a Room’s name.',
+    emptyTitle: 'No friends’ spaces yet',
+    emptyMessage: 'Each friend you add brings their Free space with them.',
+  },
+} as const;

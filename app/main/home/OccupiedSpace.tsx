@@ -1,0 +1,112 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMainNavigation } from '@/app/navigation/useMainNavigation';
+import { AppText } from '@/components/AppText';
+import { AvatarStack } from '@/components/AvatarStack';
+import { Icon } from '@/components/Icon';
+import { PressTarget } from '@/components/PressTarget';
+import type { Space } from '@/domain/models';
+import { useSpaceTitle } from '@/hooks/useSpaceTitle';
+import { useProfile } from '@/hooks/useStores';
+import { spacing } from '@/styles';
+import { FocusBadge } from '../focus/FocusBadge';
+import { EnterButton } from './EnterButton';
+import { SPACE_ICONS } from './spaceIcons';
+import { formatOccupancy, formatOccupantNames } from './spaceText';
+
+const INITIAL_BUTTON_SIZE = { width: 76, height: 36 };
+
+interface OccupiedSpaceProps {
+  space: Space;
+  /** Whether `space` may be out of date. */
+  isStale: boolean;
+}
+
+/**
+ * The content of an occupied space's card. Controls cannot nest, so Enter is a
+ * sibling drawn over a spacer of its own size.
+ */
+export const OccupiedSpace = memo(function OccupiedSpace({
+  space,
+  isStale,
+}: OccupiedSpaceProps) {
+  const { t } = useTranslation();
+  const navigation = useMainNavigation();
+  const { userId } = useProfile();
+  const title = useSpaceTitle()(space);
+  const [{ width, height }, setButtonSize] = useState(INITIAL_BUTTON_SIZE);
+  const { spaceId, type, occupants, focus } = space;
+
+  return (
+    <View>
+      <PressTarget
+        style={styles.content}
+        onPress={() => navigation.navigate('Space', { spaceId })}
+      >
+        <View style={styles.header}>
+          <AppText variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <FocusBadge session={focus} isStale={isStale} />
+        </View>
+        <View style={styles.type}>
+          <Icon name={SPACE_ICONS[type].icon} size={14} color="textSecondary" />
+          <AppText variant="subhead" color="textSecondary" style={styles.title}>
+            {`${t(`common.spaceType.${type}`)} · `}
+            <AppText variant="subhead" weight="semibold">
+              {formatOccupancy(space)}
+            </AppText>
+          </AppText>
+        </View>
+        <View style={styles.footer}>
+          <AvatarStack users={occupants} />
+          <AppText
+            variant="subhead"
+            color="textSecondary"
+            numberOfLines={2}
+            style={styles.names}
+          >
+            {formatOccupantNames(t, occupants, userId)}
+          </AppText>
+          <View style={{ width, height }} />
+        </View>
+      </PressTarget>
+      <View
+        style={styles.button}
+        onLayout={(event) => setButtonSize(event.nativeEvent.layout)}
+      >
+        <EnterButton spaceId={spaceId} spaceTitle={title} />
+      </View>
+    </View>
+  );
+});
+
+const VERTICAL_PADDING = 14;
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: VERTICAL_PADDING },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  title: { flexShrink: 1 },
+  type: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: 2,
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+  names: { flex: 1 },
+  button: { position: 'absolute', end: spacing.lg, bottom: VERTICAL_PADDING },
+});

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '@/styles';
 
@@ -5,7 +6,7 @@ import { spacing } from '@/styles';
 export function ScreenScroll({
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps) {
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

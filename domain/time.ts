@@ -8,3 +8,9 @@ export interface TimeInterval {
   startMs: number;
   endMs: number;
 }
+
+/** Formats `durationMs` as m:ss, rounded up to a whole second. */
+export function formatCountdown(durationMs: number): string {
+  const seconds = Math.ceil(durationMs / SECOND_MS);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

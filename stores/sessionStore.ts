@@ -10,7 +10,7 @@ import { createUserStores, type UserStores } from './createUserStores';
 export type Session =
   | { status: 'loading' }
   | { status: 'signedOut' }
-  | { status: 'needsProfile'; suggestedName: string }
+  | { status: 'needsProfile'; userId: string; suggestedName: string }
   | { status: 'signedIn'; user: User; stores: UserStores };
 
 /** An absent `avatarBase64` keeps the current avatar, and null removes it. */
@@ -100,10 +100,14 @@ export function createSessionStore(appContext: AppContext) {
     store.setState({ session: { status: 'signedIn', user, stores } });
   }
 
-  function handleMissingProfile({ suggestedName }: Account) {
+  function handleMissingProfile({ userId, suggestedName }: Account) {
     if (store.getState().session.status !== 'signedIn') {
       store.setState({
-        session: { status: 'needsProfile', suggestedName: suggestedName ?? '' },
+        session: {
+          status: 'needsProfile',
+          userId,
+          suggestedName: suggestedName ?? '',
+        },
       });
     } else if (!isDeletingAccount) {
       // The account was deleted on another device.

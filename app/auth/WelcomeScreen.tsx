@@ -1,3 +1,109 @@
-export function WelcomeScreen() {
-  return null;
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type ScrollView,
+  StyleSheet,
+  type TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import type { AuthScreenProps } from '@/app/navigation/routes';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { PillButton } from '@/components/PillButton';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenScroll } from '@/components/ScreenScroll';
+import { TextField } from '@/components/TextField';
+import { VerandaIllustration } from '@/components/VerandaIllustration';
+import { Wordmark } from '@/components/Wordmark';
+import { spacing } from '@/styles';
+import { isRetryable } from './isRetryable';
+import { ProviderButtons } from './ProviderButtons';
+import { useCodeRequest } from './useCodeRequest';
+
+/** Shrinks the illustration on a short phone, so that Continue shows without scrolling. */
+const ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT_RATIO = 0.4;
+
+export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const [email, setEmail] = useState('');
+  const requestCode = useCodeRequest((request) =>
+    navigation.navigate('CodeEntry', request),
+  );
+  const scrollRef = useRef<ScrollView>(null);
+  const inputRef = useRef<TextInput>(null);
+  const formOffset = useRef(0);
+
+  /** The keyboard shrinks the scroll view, which would hide the form. */
+  function revealFocusedForm() {
+    if (!inputRef.current?.isFocused()) return;
+    scrollRef.current?.scrollTo({ y: formOffset.current - spacing.lg });
+  }
+
+  function changeEmail(text: string) {
+    setEmail(text);
+    requestCode.clearError();
+  }
+
+  return (
+    <ScreenFrame background="stone" avoidsKeyboard>
+      <ScreenScroll ref={scrollRef} onLayout={revealFocusedForm}>
+        <View style={styles.hero}>
+          <VerandaIllustration
+            width={height * ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT_RATIO}
+          />
+          <Wordmark label={t('auth.appName')} hasReading />
+          <AppText color="onStoneSecondary" align="center">
+            {t('auth.welcome.tagline')}
+          </AppText>
+        </View>
+        <Card
+          isPanel
+          style={styles.form}
+          onLayout={(event) => {
+            formOffset.current = event.nativeEvent.layout.y;
+          }}
+        >
+          <TextField
+            ref={inputRef}
+            label={t('auth.welcome.email')}
+            placeholder={t('auth.welcome.emailPlaceholder')}
+            icon="mail-outline"
+            value={email}
+            errorMessage={requestCode.errorText}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="go"
+            onChangeText={changeEmail}
+            onSubmitEditing={() => requestCode.run(email)}
+          />
+          <PillButton
+            label={
+              isRetryable(requestCode.error)
+                ? t('common.tryAgain')
+                : t('auth.welcome.continue')
+            }
+            isPending={requestCode.isPending}
+            onPress={() => requestCode.run(email)}
+          />
+          <ProviderButtons />
+        </Card>
+      </ScreenScroll>
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xxl,
+  },
+  form: { gap: spacing.md, padding: spacing.xl },
+});

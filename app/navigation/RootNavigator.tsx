@@ -15,7 +15,12 @@ export function RootNavigator() {
     case 'signedOut':
       return <AuthNavigator />;
     case 'needsProfile':
-      return <ProfileSetupScreen suggestedName={session.suggestedName} />;
+      return (
+        <ProfileSetupScreen
+          userId={session.userId}
+          suggestedName={session.suggestedName}
+        />
+      );
     case 'signedIn':
       return (
         <UserContext value={session}>

@@ -5,10 +5,11 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FocusSession } from '@/domain/models';
+import type { CodeRequest } from '../auth/useCodeRequest';
 
 export type AuthRoutes = {
   Welcome: undefined;
-  CodeEntry: { email: string };
+  CodeEntry: CodeRequest;
 };
 
 export type TabRoutes = {

@@ -1,1 +1,36 @@
-export const auth = {} as const;
+export const auth = {
+  appName: 'Engawa',
+  welcome: {
+    tagline: 'Drop in and work alongside your friends.',
+    email: 'E-mail',
+    emailPlaceholder: 'you@example.com',
+    continue: 'Continue',
+    or: 'or',
+    provider: { apple: 'Continue with Apple', google: 'Continue with Google' },
+  },
+  code: {
+    title: 'Check your e-mail',
+    instruction: 'Enter the {{length}}-digit code we sent to',
+    label: 'Sign-in code',
+    validity: 'The code works for {{minutes}} minutes.',
+    notSent: 'It’s too soon for a new code. Use the last one we sent.',
+    resent: 'We sent a new code. Use the latest one.',
+    verifying: 'Checking the code',
+    resendIn: 'Resend in',
+    resend: 'Send a new code',
+    changeEmail: 'Change e-mail',
+  },
+  profile: {
+    setupTitle: 'Set up your profile',
+    setupMessage: 'This is how your friends will see you.',
+    editTitle: 'Edit profile',
+    name: 'Display name',
+    namePlaceholder: 'What your friends call you',
+    nameHint: 'Friends and people in a space with you see your name and photo.',
+    addPhoto: 'Add photo',
+    changePhoto: 'Change photo',
+    removePhoto: 'Remove photo',
+    continue: 'Continue',
+    signOut: 'Sign out',
+  },
+} as const;

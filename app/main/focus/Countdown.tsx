@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { formatCountdown, MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { type PhaseProps, useRemainingTime } from './useRemainingTime';
 
 type CountdownProps = PhaseProps & ComponentProps<typeof AppText>;
@@ -16,8 +16,6 @@ export function Countdown({
 }: CountdownProps) {
   const { t } = useTranslation();
   const { remainingMs } = useRemainingTime({ session, phase }, SECOND_MS);
-  const minutes = Math.floor(remainingMs / MINUTE_MS);
-  const seconds = (remainingMs % MINUTE_MS) / SECOND_MS;
 
   return (
     <AppText
@@ -29,7 +27,7 @@ export function Countdown({
       style={[styles.digits, style]}
       {...textProps}
     >
-      {`${minutes}:${String(seconds).padStart(2, '0')}`}
+      {formatCountdown(remainingMs)}
     </AppText>
   );
 }

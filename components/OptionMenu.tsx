@@ -1,5 +1,5 @@
 import { Fragment, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/styles';
 import { AppText } from './AppText';
 import { ConfirmPanel, type Confirmation } from './ConfirmPanel';
@@ -25,6 +25,7 @@ export interface MenuOption {
 
 interface MenuContentProps {
   title: string;
+  message?: string;
   options: readonly MenuOption[];
   cancelLabel: string;
   onClose: () => void;
@@ -49,6 +50,7 @@ export function OptionMenu({ isVisible, ...contentProps }: OptionMenuProps) {
 /** Unmounts with the modal, which resets `unconfirmedOption`. */
 function MenuContent({
   title,
+  message,
   options,
   cancelLabel,
   onClose,
@@ -76,14 +78,16 @@ function MenuContent({
 
   return (
     <ModalPanel style={styles.panel}>
-      <AppText
-        role="heading"
-        variant="heading"
-        align="center"
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {Boolean(message) && (
+          <AppText variant="subhead" color="textSecondary" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
       {options.map((option) => (
         <Fragment key={option.label}>
           <Divider />
@@ -119,7 +123,7 @@ function MenuContent({
 
 const styles = StyleSheet.create({
   panel: { marginTop: 'auto' },
-  title: { padding: spacing.lg },
+  header: { gap: spacing.xs, padding: spacing.lg },
   cancel: {
     marginHorizontal: spacing.lg,
     marginTop: spacing.sm,

@@ -32,6 +32,13 @@ module.exports = {
       ...SOURCE_CONFIG,
       displayName: 'backend',
       testEnvironment: 'node',
+      transform: {
+        // Jest's CommonJS runtime cannot evaluate `import()`.
+        '\\.ts$': [
+          'babel-jest',
+          { plugins: ['@babel/plugin-transform-dynamic-import'] },
+        ],
+      },
       testMatch: NODE_TEST_DIRECTORIES.map(
         (directory) => `${directory}**/*.test.ts`,
       ),

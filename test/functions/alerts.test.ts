@@ -161,7 +161,7 @@ describe('the text', () => {
     const messages = await enterWithTrigger(ben, aiko.freeSpaceId);
     expect(messages).toMatchObject([
       { recipientId: aiko.id, body: 'Ben entered your Free space' },
-      { recipientId: chie.id, body: "Ben entered O'Neil's Free space" },
+      { recipientId: chie.id, body: "Ben entered O'Neil’s Free space" },
     ]);
   });
 });

@@ -123,6 +123,13 @@ test('a scan of the database finds no personal data', async () => {
   await expectInvariants();
 });
 
+test('a stopped session no longer names its stopper', async () => {
+  const { currentSpaceId } = await readDocument(`users/${user.id}`);
+  await user.stopFocus((await readSpace(currentSpaceId)).focus.sessionId);
+  await user.call('deleteAccount');
+  expect((await readSpace(currentSpaceId)).focus.stoppedBy).toBe('deleted');
+});
+
 test('the Auth user is deleted', async () => {
   await user.call('deleteAccount');
   await expect(auth.getUser(user.id)).rejects.toMatchObject({

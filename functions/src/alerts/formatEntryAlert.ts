@@ -5,7 +5,7 @@ const TEXTS = {
   en: {
     formatAlert: (name: string, space: string) => `${name} entered ${space}`,
     formatRoom: (roomName: string) => roomName,
-    formatFreeSpace: (ownerName: string) => `${ownerName}'s Free space`,
+    formatFreeSpace: (ownerName: string) => `${ownerName}’s Free space`,
     ownFreeSpace: 'your Free space',
   },
   ja: {

@@ -14,8 +14,8 @@ export function formatSignInMail(
       subject: `${code} is your Engawa code`,
       text: [
         `Your Engawa sign-in code is ${code}`,
-        `Enter it in the app within ${VALID_MINUTES} minutes, and don't share it with anyone.`,
-        "If you didn't ask for a code, you can ignore this e-mail.",
+        `Enter it in the app within ${VALID_MINUTES} minutes, and don’t share it with anyone.`,
+        'If you didn’t ask for a code, you can ignore this e-mail.',
       ].join('\n\n'),
     },
     ja: {

@@ -2,7 +2,6 @@ import { ignoreMissingAuthUser } from '../auth/ignoreMissingAuthUser';
 import type { Backend } from '../common/Backend';
 import { deleteMatches } from '../common/bulkWrites';
 import { getCollection, getSubcollection } from '../common/collections';
-import { splitIntoChunks } from '../common/splitIntoChunks';
 import { UnitOfWork } from '../common/UnitOfWork';
 import { queryFriendships } from '../friends/friendships';
 import { markSpaceDeleted, revokeMemberships } from '../spaces/membership';
@@ -48,17 +47,21 @@ async function deleteOwnedSpaces(backend: Backend, userId: string) {
   }
 }
 
+/** Repeats until no space matches, since a friend may be saving a Room meanwhile. */
 async function leaveFriendsSpaces(backend: Backend, userId: string) {
-  const { docs } = await getCollection(backend.db, 'spaces')
+  const memberSpaces = getCollection(backend.db, 'spaces')
     .where('memberIds', 'array-contains', userId)
-    .get();
-  for (const spaces of splitIntoChunks(docs, SPACES_PER_TRANSACTION)) {
-    await UnitOfWork.run(backend, async (unit) => {
+    .limit(SPACES_PER_TRANSACTION);
+  let spaceCount;
+  do {
+    spaceCount = await UnitOfWork.run(backend, async (unit) => {
+      const spaces = await unit.query(memberSpaces);
       for (const space of spaces) {
         await revokeMemberships(unit, space.id, space.data(), [userId]);
       }
+      return spaces.length;
     });
-  }
+  } while (spaceCount > 0);
 }
 
 /**

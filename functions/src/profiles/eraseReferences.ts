@@ -3,7 +3,6 @@ import type { Backend } from '../common/Backend';
 import { deleteMatches, drainQuery } from '../common/bulkWrites';
 import { getCollection, getCollectionGroup } from '../common/collections';
 import { UnitOfWork } from '../common/UnitOfWork';
-import { getSpaceRef } from '../spaces/spaces';
 
 /** Replaces the ID of a deleted user in fields that cannot be null. */
 export const DELETED_USER_ID = 'deleted';
@@ -26,27 +25,32 @@ function eraseFromFocusRecords(db: Firestore, userId: string) {
   );
 }
 
-async function eraseFromFocusSessions(backend: Backend, userId: string) {
-  const { docs } = await getCollection(backend.db, 'focusSessions')
-    .where('participantIds', 'array-contains', userId)
-    .get();
-  for (const session of docs) {
-    await UnitOfWork.run(backend, async (unit) => {
-      const spaceRef = getSpaceRef(unit.db, session.data().spaceId);
-      const hasCopy =
-        (await unit.get(spaceRef))?.focus?.sessionId === session.id;
-      for (const field of ['startedBy', 'stoppedBy'] as const) {
-        if (session.data()[field] !== userId) continue;
-        unit.update(session.ref, { [field]: DELETED_USER_ID });
-        if (hasCopy) {
-          unit.update(spaceRef, { [`focus.${field}`]: DELETED_USER_ID });
-        }
-      }
-      unit.update(session.ref, {
-        participantIds: FieldValue.arrayRemove(userId),
-      });
+function eraseFromFocusSessions(db: Firestore, userId: string) {
+  const sessions = getCollection(db, 'focusSessions').where(
+    'participantIds',
+    'array-contains',
+    userId,
+  );
+  return drainQuery(sessions, (batch, session) => {
+    const { startedBy, stoppedBy } = session.data();
+    batch.update(session.ref, {
+      participantIds: FieldValue.arrayRemove(userId),
+      ...(startedBy === userId && { startedBy: DELETED_USER_ID }),
+      ...(stoppedBy === userId && { stoppedBy: DELETED_USER_ID }),
     });
-  }
+  });
+}
+
+/** Transactional, because a new session may replace a copy at any time. */
+function eraseFromFocusCopies(backend: Backend, userId: string) {
+  const spaces = getCollection(backend.db, 'spaces');
+  return UnitOfWork.run(backend, async (unit) => {
+    for (const field of ['focus.startedBy', 'focus.stoppedBy']) {
+      const matches = await unit.query(spaces.where(field, '==', userId));
+      for (const { ref } of matches)
+        unit.update(ref, { [field]: DELETED_USER_ID });
+    }
+  });
 }
 
 function eraseFromMuteLists(db: Firestore, userId: string) {
@@ -70,7 +74,8 @@ export async function eraseReferences(
   const signals = getCollectionGroup(db, 'signals');
   await Promise.all([
     eraseFromFocusRecords(db, userId),
-    eraseFromFocusSessions(backend, userId),
+    eraseFromFocusSessions(db, userId),
+    eraseFromFocusCopies(backend, userId),
     eraseFromMuteLists(db, userId),
     deleteMatches(alerts.where('copiedUserIds', 'array-contains', userId)),
     deleteMatches(signals.where('senderId', '==', userId)),

@@ -13,8 +13,9 @@ import { createRecordingPushSender } from '@/test/fakes/createRecordingPushSende
 export const START_TIME_MS = Date.parse('2027-03-01T12:00:00Z');
 export const AVATAR_BASE_URL = 'https://functions.test/getAvatar';
 
-const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
-if (!FIRESTORE_EMULATOR_HOST || !FIREBASE_AUTH_EMULATOR_HOST) {
+const firestoreHost = process.env.FIRESTORE_EMULATOR_HOST;
+const authHost = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+if (!firestoreHost || !authHost) {
   throw new Error(
     'FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST are not set: run "npm run test:backend".',
   );
@@ -53,10 +54,10 @@ export async function resetBackend() {
   const path = `emulator/v1/projects/${projectId}`;
   const responses = await Promise.all([
     fetch(
-      `http://${FIRESTORE_EMULATOR_HOST}/${path}/databases/(default)/documents`,
+      `http://${firestoreHost}/${path}/databases/(default)/documents`,
       request,
     ),
-    fetch(`http://${FIREBASE_AUTH_EMULATOR_HOST}/${path}/accounts`, request),
+    fetch(`http://${authHost}/${path}/accounts`, request),
   ]);
   for (const { ok, status, url } of responses) {
     if (!ok) throw new Error(`DELETE ${url} returned status ${status}`);

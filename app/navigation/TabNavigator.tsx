@@ -8,12 +8,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { useContacts } from '@/hooks/useStores';
-import { typography, useTheme } from '@/styles';
+import { fontWeights, spacing, typography, useTheme } from '@/styles';
 import { FriendsScreen } from '../main/friends/FriendsScreen';
 import { HomeScreen } from '../main/home/HomeScreen';
 import { SettingsScreen } from '../main/settings/SettingsScreen';
 import { MiniCallBar } from '../main/space/MiniCallBar';
 import type { TabRoutes } from './routes';
+
+const ICON_SIZE = 24;
+const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -28,7 +31,7 @@ function getTabOptions(
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? activeIcon : inactiveIcon}
-        size={24}
+        size={ICON_SIZE}
         color={focused ? 'primary' : 'textSecondary'}
       />
     ),
@@ -58,6 +61,9 @@ export function TabNavigator() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
+        // The bar has a fixed height, which a scaled label would overflow.
+        tabBarAllowFontScaling: false,
+        tabBarIconStyle: styles.icon,
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: [styles.badge, { color: colors.onPrimary }],
       }}
@@ -77,7 +83,10 @@ export function TabNavigator() {
             'people-outline',
           ),
           ...(requestCount > 0 && {
-            tabBarBadge: requestCount,
+            tabBarBadge:
+              requestCount > MAX_BADGE_COUNT
+                ? `${MAX_BADGE_COUNT}+`
+                : requestCount,
             tabBarAccessibilityLabel: t('common.friendsTabWithRequests', {
               count: requestCount,
             }),
@@ -98,6 +107,11 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: typography.caption.fontSize, lineHeight: 14 },
-  badge: { fontSize: typography.caption.fontSize, fontWeight: '600' },
+  icon: { height: ICON_SIZE },
+  label: { ...typography.caption, flexShrink: 0 },
+  badge: {
+    end: -spacing.md,
+    fontSize: typography.caption.fontSize,
+    fontWeight: fontWeights.semibold,
+  },
 });

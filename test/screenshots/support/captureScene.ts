@@ -9,7 +9,7 @@ import {
   LARGE_PHONE,
   LARGE_TEXT_CSS,
   SMALL_PHONE,
-  SYSTEM_FONT_CSS,
+  PHONE_CSS,
   waitUntilSettled,
 } from './phones';
 
@@ -31,7 +31,7 @@ export async function captureScene(page, name, { language, scrollTo }) {
     });
   }
 
-  await page.addStyleTag({ content: SYSTEM_FONT_CSS });
+  await page.addStyleTag({ content: PHONE_CSS });
   for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
     await emulatePhone(page, phone);
     for (const colorScheme of ['dark', 'light']) {

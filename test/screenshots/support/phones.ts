@@ -8,10 +8,12 @@ const CUTOUTS_CSS = `
 /** React Native for Web sets `dir` on text and inputs, and an inline font on icons. */
 const TEXT_SELECTOR = `[dir=auto]:not([style*='font-family: ionicons' i])`;
 
-export const SYSTEM_FONT_CSS = `
+/** A phone's fonts, without the browser's scroll bars or Metro's refresh indicator. */
+export const PHONE_CSS = `
   ${TEXT_SELECTOR}, input { font-family: Inter, 'Noto Sans CJK JP', sans-serif !important; }
-  ${TEXT_SELECTOR}:not([style*=letter-spacing]) { letter-spacing: -0.012em; }
-  * { scrollbar-width: none; }`;
+  :where(${TEXT_SELECTOR}) { letter-spacing: -0.012em; }
+  * { scrollbar-width: none; }
+  .__expo_fast_refresh { display: none !important; }`;
 
 /**
  * Approximates the 200% system text size. The DOM does not carry a text's

@@ -38,7 +38,9 @@ export const focus = {
     stayMuted: 'Stay muted',
   },
   summary: {
-    title: { finished: 'Focus complete', stopped: 'Focus stopped' },
+    finished: 'Focus complete',
+    stopped: 'Focus stopped',
+    timeRange: '{{start}} to {{end}}',
     stoppedBy: 'Stopped by {{name}}',
     stoppedByYou: 'Stopped by you',
     minutes_one: 'minute attended',
@@ -48,14 +50,11 @@ export const focus = {
     ofTotal: 'of {{total}}',
     with: 'With',
     alone: 'Just you this time',
-    nameSeparator: ', ',
-    namesAndLast: '{{names}} and {{last}}',
-    namesAndOthers: '{{names}} and {{count}} others',
     missingRecord: 'No time was recorded for you in this session.',
     again: 'Again',
   },
   signal: {
-    title: 'Focus chimes',
+    title: 'Focus sounds',
     heading: 'When the phase changes',
     option: {
       sound: 'Sound and vibration',

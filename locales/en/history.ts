@@ -1,1 +1,22 @@
-export const history = {} as const;
+export const history = {
+  title: 'Focus history',
+  chartTitle: 'Last 7 days',
+  total: '{{duration}} in total',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  timeRange: '{{start}} – {{end}}',
+  timeWithNames: '{{timeRange}} · with {{names}}',
+  nameSeparator: ', ',
+  namesAndLast: '{{names}} and {{last}}',
+  namesAndOthers: '{{names}} and {{total}} others',
+  goalDone: 'Goal reached',
+  goalOpen: 'Goal',
+  emptyTitle: 'No focus time yet',
+  emptyMessage:
+    'Enter a space and tap Start focus. The time you work will add up here.',
+  errorTitle: 'Couldn’t load your history',
+  offlineMessage: 'Your history will load when you’re back online.',
+} as const;

@@ -40,7 +40,9 @@ export const focus: Translation<typeof english> = {
     stayMuted: 'ミュートのまま',
   },
   summary: {
-    title: { finished: 'おつかれさま！', stopped: '集中を停止しました' },
+    finished: 'おつかれさま！',
+    stopped: '集中を停止しました',
+    timeRange: '{{start}}〜{{end}}',
     stoppedBy: '{{name}}さんが停止しました',
     stoppedByYou: 'あなたが停止しました',
     minutes_other: '集中した時間（分）',
@@ -48,14 +50,11 @@ export const focus: Translation<typeof english> = {
     ofTotal: '/ {{total}}',
     with: 'いっしょにいた人',
     alone: '今回はひとりで集中',
-    nameSeparator: '、',
-    namesAndLast: '{{names}}、{{last}}',
-    namesAndOthers: '{{names}}、ほか{{count}}人',
     missingRecord: '今回の集中時間は記録されていません。',
     again: 'もう一度',
   },
   signal: {
-    title: '集中のチャイム',
+    title: '集中のサウンド',
     heading: '集中と休憩の切り替え時',
     option: { sound: '音と振動', vibration: '振動のみ', off: 'オフ' },
     soundNote:

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useFocus } from '@/hooks/useStores';
-import { FocusSetupForm } from './FocusSetupForm';
-import { SheetFrame } from './SheetFrame';
+import { FocusSetupForm } from './setup/FocusSetupForm';
+import { SheetFrame } from './setup/SheetFrame';
 import { useGoalDraft } from './useGoalDraft';
 
 const CONTENT_HEIGHT = 680;

@@ -5,7 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useFocus } from '@/hooks/useStores';
 
 /** Starts a session, or says that the user joined one that started first. */
-export function useStartFocus(onStarted: () => void) {
+export function useStartFocus(onStarted?: () => void) {
   const { t } = useTranslation();
   const startFocus = useFocus((state) => state.startFocus);
   return useAction(async ({ workMin, breakMin, cycles }: FocusSettings) => {
@@ -13,6 +13,6 @@ export function useStartFocus(onStarted: () => void) {
     if (outcome === 'joined') {
       Toast.show({ type: 'info', text1: t('focus.setup.joined') });
     }
-    onStarted();
+    onStarted?.();
   });
 }

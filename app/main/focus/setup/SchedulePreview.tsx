@@ -9,7 +9,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { useClockFormat } from '@/hooks/useClockFormat';
 import { useServerTime } from '@/hooks/useServerTime';
 import { radii, spacing } from '@/styles';
-import { CycleTimeline, ENDLESS_CYCLE_COUNT } from './CycleTimeline';
+import { CycleTimeline, ENDLESS_CYCLE_COUNT } from '../CycleTimeline';
 
 /** The cycle boundaries that get a time: evenly spaced, with the first and the last. */
 function getLabelledBoundaries(cycleCount: number, hasLargeText: boolean) {

@@ -12,11 +12,11 @@ import { PillButton } from '@/components/PillButton';
 import { RoundButton } from '@/components/RoundButton';
 import { useDevice, usePreferences } from '@/hooks/useStores';
 import { spacing } from '@/styles';
-import { GoalField } from './GoalField';
+import { GoalField } from '../GoalField';
 import { SchedulePreview } from './SchedulePreview';
 import { SettingsFields } from './SettingsFields';
-import type { GoalDraft } from './useGoalDraft';
-import { useStartFocus } from './useStartFocus';
+import type { GoalDraft } from '../useGoalDraft';
+import { useStartFocus } from '../useStartFocus';
 
 interface FocusSetupFormProps {
   goalDraft: GoalDraft;

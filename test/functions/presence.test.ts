@@ -52,7 +52,6 @@ describe('with two friends', () => {
         spaceId,
         userId: ben.id,
         entryId,
-        issuedAtMs: clock.nowMs,
         iceServers: [],
       });
     });

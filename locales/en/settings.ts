@@ -28,10 +28,8 @@ export const settings = {
   },
   quietHours: {
     title: 'Quiet hours',
-    beforeStart: 'No alerts from',
-    beforeEnd: 'to',
-    start: 'Quiet hours start',
-    end: 'Quiet hours end',
+    quietStart: { label: 'No alerts from', name: 'Quiet hours start' },
+    quietEnd: { label: 'Until', name: 'Quiet hours end' },
   },
   language: {
     title: 'Language',

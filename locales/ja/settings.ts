@@ -6,7 +6,7 @@ export const settings: Translation<typeof english> = {
   sections: { alerts: '通知', general: '一般', account: 'アカウント' },
   alerts: {
     enabled: 'フレンドの入室',
-    deliveryNote: '通知はEngawaを開いている間か、通話中に届きます。',
+    deliveryNote: '通知はアプリの表示中か通話中に届きます。',
     offlineMessage: '通知の設定を変更するには接続してください。',
   },
   permission: {
@@ -19,21 +19,19 @@ export const settings: Translation<typeof english> = {
   perFriend: {
     title: 'フレンド別',
     summary: '{{onCount}}/{{friendCount}}人がオン',
-    description: 'オンのフレンドがスペースに入ると通知します。',
+    description: 'オンの人が入室すると通知します。',
     disabledTitle: '通知はすべてオフです',
-    disabledMessage: 'ここでの設定は、通知をオンにすると反映されます。',
+    disabledMessage: 'オンにすると、この設定が使われます。',
     enable: '通知をオンにする',
     emptyMessage: 'フレンドを追加すると、通知する相手をここで選べます。',
-    othersMuted_other: 'ほか{{count}}人の通知がオフ',
+    othersMuted_other: 'ほか{{count}}人がオフ',
     othersHint: 'フレンド以外の人',
     unmuteOthers: 'オンに戻す',
   },
   quietHours: {
     title: 'おやすみ時間',
-    beforeStart: '通知しない時間',
-    beforeEnd: '〜',
-    start: 'おやすみ時間の開始',
-    end: 'おやすみ時間の終了',
+    quietStart: { label: '通知を止める', name: 'おやすみ時間の開始' },
+    quietEnd: { label: '通知を再開', name: 'おやすみ時間の終了' },
   },
   language: {
     title: '言語',

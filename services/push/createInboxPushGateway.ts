@@ -50,16 +50,13 @@ export function createInboxPushGateway({
     let isWatching = true;
 
     async function deliverAlerts(alerts: InboxAlert[]) {
-      const newAlerts = alerts.filter(
-        ({ alertId }) => !handledAlertIds.has(alertId),
-      );
-      if (newAlerts.length === 0) return;
-      for (const { alertId } of newAlerts) handledAlertIds.add(alertId);
-
+      if (alerts.length === 0) return;
       // The device clock may be minutes off, so expiry is judged in server time.
       const serverTimeMs = await getServerTimeMs();
       if (!isWatching) return;
-      for (const alert of newAlerts) {
+      for (const alert of alerts) {
+        if (handledAlertIds.has(alert.alertId)) continue;
+        handledAlertIds.add(alert.alertId);
         if (alert.expiresAtMs > serverTimeMs) showAlert(alert);
         deleteDoc(doc(inbox, alert.alertId)).catch(
           logFailure('Deleting an alert'),

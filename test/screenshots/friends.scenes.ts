@@ -1,12 +1,9 @@
 import { updateAlertSettings } from '@/test/e2e/support/alerts';
+import { getButton, openTab } from '@/test/e2e/support/navigation';
 import { createRoom, expect, scene } from './support/fixtures';
 
 const LONGEST_NAME = 'Wolfeschlegelsteinha';
 const LONGEST_JAPANESE_NAME = '寿限無寿限無五劫の擦り切れ海砂利水魚の水';
-
-async function openFriends(page, t) {
-  await page.getByRole('tab', { name: t('common.tabs.friends') }).click();
-}
 
 scene(
   'friends list',
@@ -22,23 +19,22 @@ scene(
     await ren.enterSpace(roomId);
     await yui.enterSpace(yui.freeSpaceId);
     const page = await openApp(hana);
-    const getButton = (name) => page.getByRole('button', { name, exact: true });
-    await openFriends(page, t);
+    await openTab(page, t('common.tabs.friends'));
     await expect(page.getByText(t('friends.status.notInSpace'))).toHaveCount(2);
     await capture(page, 'friends-list');
 
-    await getButton(t('friends.menu.open', { name: 'Mio' })).click();
+    await getButton(page, t('friends.menu.open', { name: 'Mio' })).click();
     await capture(page, 'friends-menu');
-    await getButton(t('friends.block.label')).click();
+    await getButton(page, t('friends.block.label')).click();
     await capture(page, 'friends-block');
-    await getButton(t('common.cancel')).click();
+    await getButton(page, t('common.cancel')).click();
 
-    await getButton(t('friends.search.label')).click();
+    await getButton(page, t('friends.search.label')).click();
     await page.getByRole('searchbox').fill('mi');
     await capture(page, 'friends-search');
     await page.getByRole('searchbox').fill('Zed');
     await capture(page, 'friends-search-empty');
-    await getButton(t('common.cancel')).click();
+    await getButton(page, t('common.cancel')).click();
 
     await page.context().setOffline(true);
     await expect(page.getByText(t('friends.offlineMessage'))).toBeVisible();
@@ -53,9 +49,7 @@ scene('friends empty', async ({ createUser, openApp, capture, t }) => {
   await expect(page.getByText(t('friends.empty.title'))).toBeVisible();
   await capture(page, 'friends-empty-link');
 
-  await page
-    .getByRole('button', { name: t('friends.add.submit'), exact: true })
-    .click();
+  await getButton(page, t('friends.add.submit')).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, 'friends-code-error');
 });
@@ -72,7 +66,7 @@ scene(
     await updateAlertSettings(hana, { mutedFriendIds: [friend.userId] });
     await friend.enterSpace(friend.freeSpaceId);
     const page = await openApp(hana);
-    await openFriends(page, t);
+    await openTab(page, t('common.tabs.friends'));
 
     await capture(page, 'friends-longest', {
       scrollTo: page.getByLabel(t('friends.status.alertsMuted')),

@@ -1,9 +1,6 @@
 import { updateAlertSettings } from '@/test/e2e/support/alerts';
+import { openTab } from '@/test/e2e/support/navigation';
 import { expect, scene } from './support/fixtures';
-
-async function openSettings(page, t) {
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
-}
 
 scene(
   'settings',
@@ -19,8 +16,8 @@ scene(
     });
     const page = await openApp(hana, { notifications: 'granted' });
     const press = (key) => page.getByRole('button', { name: t(key) }).click();
-    await openSettings(page, t);
-    const endPicker = page.getByLabel(t('settings.quietHours.end'));
+    await openTab(page, t('common.tabs.settings'));
+    const endPicker = page.getByLabel(t('settings.quietHours.quietEnd.name'));
     await expect(endPicker).toBeVisible();
     await capture(page, 'settings');
 
@@ -56,7 +53,7 @@ scene('settings empty', async ({ createUser, openApp, capture, t }) => {
   await updateAlertSettings(user, { enabled: false });
   const page = await openApp(user, { notifications: 'denied' });
   const press = (key) => page.getByRole('button', { name: t(key) }).click();
-  await openSettings(page, t);
+  await openTab(page, t('common.tabs.settings'));
   await expect(page.getByRole('switch').first()).toBeVisible();
   await capture(page, 'settings-notifications-denied');
 

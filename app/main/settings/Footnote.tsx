@@ -4,7 +4,12 @@ import { spacing } from '@/styles';
 
 export function Footnote({ text }: { text: string }) {
   return (
-    <AppText variant="caption" color="textSecondary" style={styles.footnote}>
+    <AppText
+      variant="caption"
+      weight="regular"
+      color="textSecondary"
+      style={styles.footnote}
+    >
       {text}
     </AppText>
   );

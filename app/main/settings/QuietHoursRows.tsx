@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -11,9 +11,10 @@ import {
   quietRangeSchema,
 } from '@/domain/quietHours';
 import { useDevice } from '@/hooks/useStores';
-import { spacing } from '@/styles';
+import { sizes, spacing } from '@/styles';
 import { useAlertChanges } from './useAlertChanges';
 
+const RANGE_FIELDS = ['quietStart', 'quietEnd'] as const;
 const DEFAULT_RANGE: QuietRange = { quietStart: '23:00', quietEnd: '07:00' };
 
 export function QuietHoursRows({ quietStart, quietEnd }: QuietHours) {
@@ -46,61 +47,42 @@ export function QuietHoursRows({ quietStart, quietEnd }: QuietHours) {
         isOn={savedRange !== null}
         onChange={toggleQuietHours}
       />
-      {shownRange && (
-        <>
-          <Divider inset="icon" />
-          <View style={styles.range}>
-            <AppText variant="subhead" color="textSecondary">
-              {t('settings.quietHours.beforeStart')}
-            </AppText>
-            <View style={styles.pickers}>
-              <TimePicker
-                accessibilityLabel={t('settings.quietHours.start')}
-                value={shownRange.quietStart}
-                onChange={(time) =>
-                  changeRange({ ...shownRange, quietStart: time })
-                }
-              />
-              <AppText variant="subhead" color="textSecondary">
-                {t('settings.quietHours.beforeEnd')}
+      {shownRange &&
+        RANGE_FIELDS.map((field) => (
+          <Fragment key={field}>
+            <Divider inset="icon" />
+            <View style={[styles.inset, styles.timeRow]}>
+              <AppText color="textSecondary">
+                {t(`settings.quietHours.${field}.label`)}
               </AppText>
               <TimePicker
-                accessibilityLabel={t('settings.quietHours.end')}
-                value={shownRange.quietEnd}
+                accessibilityLabel={t(`settings.quietHours.${field}.name`)}
+                value={shownRange[field]}
                 onChange={(time) =>
-                  changeRange({ ...shownRange, quietEnd: time })
+                  changeRange({ ...shownRange, [field]: time })
                 }
               />
             </View>
-            {refusedRange && (
-              <View style={styles.error}>
-                <ErrorText message={t('errors.issue.quiet-hours-equal')} />
-              </View>
-            )}
-          </View>
-        </>
+          </Fragment>
+        ))}
+      {savedRange && refusedRange && (
+        <View style={[styles.inset, styles.error]}>
+          <ErrorText message={t('errors.issue.quiet-hours-equal')} />
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  range: {
+  inset: { paddingStart: 52, paddingEnd: spacing.lg },
+  timeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
-    paddingStart: 52,
-    paddingEnd: spacing.lg,
-    paddingVertical: 6,
+    minHeight: sizes.settingsRow,
   },
-  pickers: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 6,
-  },
-  error: { width: '100%', paddingBottom: spacing.xs },
+  error: { paddingBottom: spacing.md },
 });

@@ -37,6 +37,7 @@ export const friends = {
   menu: {
     open: 'Options for {{name}}',
     declineTitle: 'Decline {{name}}’s request?',
+    declineRequest: 'Decline request',
     declineAndBlock: 'Decline and block',
     cancelRequest: 'Cancel request',
     muteAlerts: 'Mute alerts',

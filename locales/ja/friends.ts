@@ -40,6 +40,7 @@ export const friends: Translation<typeof english> = {
   menu: {
     open: '{{name}}さんのメニュー',
     declineTitle: '{{name}}さんのリクエストを拒否しますか？',
+    declineRequest: 'リクエストを拒否',
     declineAndBlock: '拒否してブロック',
     cancelRequest: 'リクエストを取り消す',
     muteAlerts: '通知をオフにする',

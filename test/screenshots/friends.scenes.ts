@@ -1,3 +1,4 @@
+import { getPorts } from '@/dev/ports';
 import { updateAlertSettings } from '@/test/e2e/support/alerts';
 import { getButton, openTab } from '@/test/e2e/support/navigation';
 import { createRoom, expect, scene } from './support/fixtures';
@@ -73,5 +74,29 @@ scene(
     });
     await page.getByRole('button', { name: t('friends.decline') }).click();
     await capture(page, 'friends-decline');
+  },
+);
+
+scene(
+  'friends and settings loading',
+  async ({ createUser, openApp, capture, t }) => {
+    const hana = await createUser('Hana');
+    const page = await openApp(hana);
+    await page.getByRole('tablist').waitFor();
+    // Restarts with the stored profile, no stored contacts and an unresponsive Firestore.
+    await page.route(`**/*:${getPorts().firestore}/**`, () => {});
+    await page.addInitScript(
+      (key) => localStorage.removeItem(key),
+      `engawa/users/${hana.userId}/contacts`,
+    );
+    await page.reload();
+
+    for (const state of ['loading', 'unavailable']) {
+      await page.context().setOffline(state === 'unavailable');
+      for (const tab of ['friends', 'settings']) {
+        await openTab(page, t(`common.tabs.${tab}`));
+        await capture(page, `${tab}-${state}`);
+      }
+    }
   },
 );

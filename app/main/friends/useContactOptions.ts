@@ -29,7 +29,9 @@ export function useContactOptions(contact: Contact) {
   };
   const isIncoming = relation === 'incoming';
   const closeRequestOption: MenuOption = {
-    label: t(isIncoming ? 'friends.decline' : 'friends.menu.cancelRequest'),
+    label: t(
+      isIncoming ? 'friends.menu.declineRequest' : 'friends.menu.cancelRequest',
+    ),
     icon: 'close-circle-outline',
     onSelect: remove.run,
   };

@@ -79,6 +79,7 @@ function FriendAlertList({ settings }: { settings: AlertSettings }) {
         }
         renderRow={(friend) => (
           <SwitchRow
+            aria-label={friend.displayName}
             title={friend.displayName}
             titleWeight="medium"
             leading={<Avatar user={friend} />}

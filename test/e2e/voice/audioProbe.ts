@@ -12,7 +12,7 @@ export function installAudioProbe() {
   const connections = [];
   const capturedTracks = [];
   const analysers = new WeakMap();
-  const firstHeardAtMs = {};
+  let firstHeardAtMs = {};
   const lastHeardAtMs = {};
   const context = new AudioContext();
 
@@ -73,8 +73,8 @@ export function installAudioProbe() {
   );
 
   window.audioProbe = {
-    /** The epoch time at which each tone was first played. */
-    firstHeardAtMs,
+    getFirstHeardAtMs: (toneHz) => firstHeardAtMs[toneHz],
+    resetFirstHeardTimes: () => void (firstHeardAtMs = {}),
     /** Resolves to the tones that are played during the next `durationMs`. */
     async recordTones(durationMs) {
       const startMs = Date.now();

@@ -1,12 +1,14 @@
+import { DEFAULT_FOCUS_SETTINGS } from '@/domain/focusSettings';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { backdateFocus, expect } from '../support/fixtures';
 import { test } from './fixtures';
 import { enterInOrder, expectFullMesh, startCall } from './voiceClient';
 
-const FOCUS_SETTINGS = { workMin: 25, breakMin: 5, cycles: 2 };
-
-function startFocus({ user, spaceId }) {
-  return user.call('startFocus', { spaceId, ...FOCUS_SETTINGS });
+async function startFocus({ page, clickButton }) {
+  await clickButton('Start focus');
+  // The setup sheet's button has the same name and is rendered later.
+  await expect(page.getByText('Until stopped')).toBeVisible();
+  await page.getByRole('button', { name: 'Start focus' }).last().click();
 }
 
 test('a muted person sends no audio packet until they unmute', async ({
@@ -25,6 +27,17 @@ test('a muted person sends no audio packet until they unmute', async ({
   await ben.expectToHear([aya]);
 });
 
+test('a person who is audible is shown as speaking on both clients', async ({
+  openClients,
+}) => {
+  const [aya, ben] = await openClients(2);
+
+  await enterInOrder([aya, ben]);
+
+  await expect(aya.page.getByLabel('You, Speaking')).toBeVisible();
+  await expect(ben.page.getByLabel('Aya, Speaking')).toBeVisible();
+});
+
 test('the call is silent during work and audible again at the break', async ({
   openClients,
 }) => {
@@ -36,7 +49,7 @@ test('the call is silent during work and audible again at the break', async ({
 
   await backdateFocus(
     aya.spaceId,
-    FOCUS_SETTINGS.workMin * MINUTE_MS - 12 * SECOND_MS,
+    DEFAULT_FOCUS_SETTINGS.workMin * MINUTE_MS - 12 * SECOND_MS,
   );
   await expectFullMesh([aya, ben]);
   expect(

@@ -28,7 +28,7 @@ export async function createVoiceClient(page, toneHz) {
   const session = await page.context().newCDPSession(page);
   await session.send('Network.enable');
 
-  /** Applies to HTTP and to WebRTC. `latencyMs` is added to each request and packet. */
+  /** Applies to HTTP and to WebRTC. `latencyMs` is the minimum duration of a request, and delays each packet in both directions. */
   function setNetwork({ isOffline = false, latencyMs = 1 } = {}) {
     return session.send('Network.emulateNetworkConditions', {
       offline: isOffline,
@@ -75,9 +75,11 @@ export async function createVoiceClient(page, toneHz) {
     /** Resolves to the epoch time at which the tone of `speaker` was first played. */
     getFirstHeardAtMs: (speaker) =>
       getEngine().evaluate(
-        (frequencyHz) => window.audioProbe.firstHeardAtMs[frequencyHz],
+        (frequencyHz) => window.audioProbe.getFirstHeardAtMs(frequencyHz),
         speaker.toneHz,
       ),
+    resetFirstHeardTimes: () =>
+      getEngine().evaluate(() => window.audioProbe.resetFirstHeardTimes()),
     /** Waits for a recording that holds the tones of `speakers` and no other. */
     expectToHear: (speakers) =>
       expect

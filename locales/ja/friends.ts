@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const friends: Translation<typeof english> = {
   code: {
-    title: 'わたしのフレンドコード',
+    title: '自分のフレンドコード',
     copy: 'コピー',
     copied: 'フレンドコードをコピーしました',
     share: '共有',
@@ -59,10 +59,10 @@ export const friends: Translation<typeof english> = {
       '相手はあなたを追加できず、同じ通話にも入れなくなります。相手には通知されません。ブロックは設定から解除できます。',
   },
   empty: {
-    title: 'フレンドはまだいません',
+    title: 'フレンドがいません',
     message: 'コードを共有するか、相手のコードを入力しましょう。',
   },
-  offlineMessage: 'フレンドの変更や状況の確認には接続が必要です。',
+  offlineMessage: '変更や状況の確認には接続が必要です。',
   unavailable: {
     title: '読み込めません',
     message: '通信環境をご確認ください。つながりしだい表示します。',

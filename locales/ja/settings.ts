@@ -18,7 +18,7 @@ export const settings: Translation<typeof english> = {
   },
   perFriend: {
     title: 'フレンド別',
-    summary: '{{onCount}}/{{friendCount}}人がオン',
+    summary: '{{onCount}}/{{friendCount}}人',
     description: 'オンの人が入室すると通知します。',
     disabledTitle: '通知はすべてオフです',
     disabledMessage: 'オンにすると、この設定が使われます。',
@@ -30,12 +30,12 @@ export const settings: Translation<typeof english> = {
   },
   quietHours: {
     title: 'おやすみ時間',
-    quietStart: { label: '通知を止める', name: 'おやすみ時間の開始' },
-    quietEnd: { label: '通知を再開', name: 'おやすみ時間の終了' },
+    quietStart: { label: '開始', name: 'おやすみ時間の開始' },
+    quietEnd: { label: '終了', name: 'おやすみ時間の終了' },
   },
   language: {
     title: '言語',
-    deviceDefault: '端末の設定に合わせる',
+    deviceDefault: '端末の設定と同じ',
     note: '通知もこの言語で届きます。',
     names: { en: 'English', ja: '日本語' },
   },

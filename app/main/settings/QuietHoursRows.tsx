@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.settingsRow,
+    paddingVertical: spacing.xs,
   },
   error: { paddingBottom: spacing.md },
 });

@@ -3,7 +3,7 @@ const CUTOUTS_CSS = `
     content: ''; position: fixed; z-index: 100000; left: 50%; translate: -50%; border-radius: 20px;
   }
   html::before { top: 8px; width: 120px; height: 32px; background: black; }
-  html::after { bottom: 8px; width: 134px; height: 5px; background: white; mix-blend-mode: difference; }`;
+  html::after { bottom: 8px; width: 134px; height: 5px; backdrop-filter: grayscale(1) invert(1) contrast(9); }`;
 
 /** React Native for Web sets `dir` on text and inputs, and an inline font on icons. */
 const TEXT_SELECTOR = `[dir=auto]:not([style*='font-family: ionicons' i])`;

@@ -30,6 +30,7 @@ export interface FriendshipDocument<Time> {
   /** Both users, or only `blockedByIds` while `status` is `blocked`. */
   visibleToIds: string[];
   blockedByIds: string[];
+  /** A block between strangers holds only a profile that the blocker could already see. */
   profiles: Record<string, Profile>;
   createdAt: Time;
 }

@@ -69,6 +69,7 @@ export const friends = {
     description: 'They can’t add you or share a call with you.',
     emptyTitle: 'Nobody is blocked',
     emptyMessage: 'You can block someone from Friends or during a call.',
+    unnamed: 'Guest',
     unblock: 'Unblock',
     unblockTitle: 'Unblock {{name}}?',
     unblockMessage:

@@ -72,6 +72,7 @@ export const friends: Translation<typeof english> = {
     description: 'あなたを追加できず、同じ通話にも入れません。',
     emptyTitle: 'ブロック中の人はいません',
     emptyMessage: 'フレンド一覧や通話の画面からブロックできます。',
+    unnamed: 'ゲスト',
     unblock: '解除',
     unblockTitle: '{{name}}さんのブロックを解除しますか？',
     unblockMessage:

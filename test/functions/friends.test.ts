@@ -207,3 +207,25 @@ describe('a block between two guests', () => {
     expect(await getOutcome(chie.enter(owner.freeSpaceId))).toBe('ok');
   });
 });
+
+describe('blocking a stranger', () => {
+  test('copies the profile of a guest whom the blocker can see', async () => {
+    const [aiko, ben, chie] = await createGroup('Aiko', 'Ben', 'Chie');
+    await chie.enter(aiko.freeSpaceId);
+
+    await ben.block(chie);
+
+    expect((await readFriendship(ben, chie)).profiles).toEqual({
+      [chie.id]: { displayName: 'Chie', avatarUrl: null },
+    });
+  });
+
+  test('reveals no profile for a bare member ID, also after a rename', async () => {
+    const [, ben, chie] = await createGroup('Aiko', 'Ben', 'Chie');
+
+    await ben.block(chie);
+    await chie.call('updateProfile', { displayName: 'Chie T' });
+
+    expect((await readFriendship(ben, chie)).profiles).toEqual({});
+  });
+});

@@ -37,13 +37,14 @@ function BlockedUserRow({ contact }: { contact: Contact }) {
   const { social } = useUserStores();
   const [isConfirming, setIsConfirming] = useState(false);
   const unblock = useAction(() => social.unblockUser(contact.userId));
+  const displayName = contact.displayName || t('friends.blocked.unnamed');
 
   return (
     <>
-      <PersonActionsRow person={contact}>
+      <PersonActionsRow person={{ ...contact, displayName }}>
         <PillButton
           label={t('friends.blocked.unblock')}
-          accessibilityHint={contact.displayName}
+          accessibilityHint={displayName}
           variant="muted"
           size="small"
           onPress={() => {
@@ -54,7 +55,7 @@ function BlockedUserRow({ contact }: { contact: Contact }) {
       </PersonActionsRow>
       <ConfirmDialog
         isVisible={isConfirming}
-        title={t('friends.blocked.unblockTitle', { name: contact.displayName })}
+        title={t('friends.blocked.unblockTitle', { name: displayName })}
         message={t('friends.blocked.unblockMessage')}
         confirmLabel={t('friends.blocked.unblock')}
         cancelLabel={t('common.cancel')}

@@ -26,6 +26,17 @@ async function leaveSharedCall(
   });
 }
 
+/** Whether `viewerId` can see the occupants of `spaceId`, and so their profiles. */
+async function canViewSpace(
+  unit: UnitOfWork,
+  spaceId: string | null,
+  viewerId: string,
+): Promise<boolean> {
+  if (!spaceId) return false;
+  const space = await unit.get(getSpaceRef(unit.db, spaceId));
+  return space?.memberIds.includes(viewerId) ?? false;
+}
+
 /** Needs no friendship, since the guests of one space may be strangers to each other. */
 export async function blockUser(
   backend: Backend,
@@ -48,6 +59,12 @@ export async function blockUser(
     if (!other || friendship?.blockedByIds.includes(callerId)) return;
     await consumeRateLimit(unit, 'blocks', callerId);
 
+    // A block must not turn an opaque member ID into a name.
+    const isOtherVisible = await canViewSpace(
+      unit,
+      other.currentSpaceId,
+      callerId,
+    );
     const blockedByIds = [...(friendship?.blockedByIds ?? []), callerId];
     unit.set(friendshipRef, {
       requesterId: callerId,
@@ -57,7 +74,10 @@ export async function blockUser(
       status: 'blocked',
       visibleToIds: blockedByIds,
       blockedByIds,
-      profiles: { [callerId]: toProfile(caller), [userId]: toProfile(other) },
+      profiles: {
+        ...friendship?.profiles,
+        ...(isOtherVisible && { [userId]: toProfile(other) }),
+      },
     });
     if (friendship?.status === 'accepted') {
       await revokeMutualAccess(unit, callerId, userId);

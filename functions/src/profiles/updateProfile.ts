@@ -28,11 +28,12 @@ export function updateProfile(
     unit.update(getUserRef(db, callerId), profile);
 
     const [friendships, ownedSpaces] = await Promise.all([
-      unit.query(queryFriendships(db, callerId).select()),
+      unit.query(queryFriendships(db, callerId)),
       unit.query(queryOwnedSpaces(db, callerId).select()),
     ]);
-    for (const { ref } of friendships) {
-      unit.update(ref, { [`profiles.${callerId}`]: profile });
+    for (const friendship of friendships) {
+      if (!(callerId in friendship.data().profiles)) continue;
+      unit.update(friendship.ref, { [`profiles.${callerId}`]: profile });
     }
     for (const { ref } of ownedSpaces) unit.update(ref, { owner: profile });
     if (caller.currentSpaceId) {

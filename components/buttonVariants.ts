@@ -14,6 +14,8 @@ export const buttonVariants = {
   surface: { fill: 'surface', content: 'text' },
   surfaceLink: { fill: 'surface', content: 'primary' },
   inverse: { fill: 'text', content: 'background' },
+  // Apple requires its sign-in button to be black or white.
+  apple: { fill: 'appleButton', content: 'surface' },
   danger: { fill: 'danger', content: 'onPrimary' },
   dangerSoft: { fill: 'dangerSoft', content: 'danger' },
   plain: { fill: 'transparent', content: 'text' },

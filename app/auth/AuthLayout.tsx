@@ -1,10 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  type TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Card } from '@/components/Card';
+import { FormScroll } from '@/components/FormScroll';
 import { Logo } from '@/components/Logo';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScreenScroll } from '@/components/ScreenScroll';
 import { Wordmark } from '@/components/Wordmark';
 import { spacing } from '@/styles';
 
@@ -13,17 +18,19 @@ const MIN_WINDOW_HEIGHT_FOR_LOGO = 700;
 
 interface AuthLayoutProps {
   titleBar: ReactNode;
+  /** The input to keep above the keyboard. */
+  inputRef: RefObject<TextInput | null>;
   children: ReactNode;
 }
 
 /** The logo above a card of `children`, on stone. */
-export function AuthLayout({ titleBar, children }: AuthLayoutProps) {
+export function AuthLayout({ titleBar, inputRef, children }: AuthLayoutProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   return (
     <ScreenFrame background="stone" avoidsKeyboard>
       {titleBar}
-      <ScreenScroll>
+      <FormScroll inputRef={inputRef}>
         {height >= MIN_WINDOW_HEIGHT_FOR_LOGO && (
           <View style={styles.brand}>
             <Logo />
@@ -33,7 +40,7 @@ export function AuthLayout({ titleBar, children }: AuthLayoutProps) {
         <Card isPanel style={styles.card}>
           {children}
         </Card>
-      </ScreenScroll>
+      </FormScroll>
     </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import type { AuthScreenProps } from '@/app/navigation/routes';
 import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
@@ -30,6 +30,7 @@ export function CodeEntryScreen({
   const { email, wasSent, resendAtMs } = route.params;
   const [code, setCode] = useState('');
   const [hasResent, setHasResent] = useState(false);
+  const inputRef = useRef<TextInput>(null);
 
   const signIn = useAction(
     useSession((state) => state.signInWithCode),
@@ -71,6 +72,7 @@ export function CodeEntryScreen({
 
   return (
     <AuthLayout
+      inputRef={inputRef}
       titleBar={
         <TitleBar
           exit={{ kind: 'back', label: t('common.back'), onPress: goBack }}
@@ -94,6 +96,7 @@ export function CodeEntryScreen({
         </AppText>
       </View>
       <CodeInput
+        ref={inputRef}
         code={code}
         hasError={signIn.error !== null && !canRetry}
         onChange={changeCode}

@@ -1,5 +1,6 @@
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import {
   CodeField,
   type RenderCellOptions,
@@ -13,12 +14,13 @@ import { parseCodeInput } from './parseCodeInput';
 const MAX_DIGIT_SCALE = 1.5;
 
 interface CodeInputProps {
+  ref: Ref<TextInput>;
   code: string;
   hasError: boolean;
   onChange: (code: string) => void;
 }
 
-export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
+export function CodeInput({ ref, code, hasError, onChange }: CodeInputProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
 
@@ -52,6 +54,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
 
   return (
     <CodeField
+      ref={ref}
       aria-label={t('auth.code.label')}
       value={code}
       cellCount={SIGN_IN_CODE_LENGTH}
@@ -62,6 +65,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps) {
       autoComplete="one-time-code"
       keyboardAppearance={isDark ? 'dark' : 'light'}
       rootStyle={styles.cells}
+      textInputStyle={{ color: colors.transparent }}
       renderCell={renderCell}
       onChangeText={(text) => onChange(parseCodeInput(text, code))}
     />

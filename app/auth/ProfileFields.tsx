@@ -12,7 +12,14 @@ const AVATAR_SIZE = 96;
 
 export function ProfileFields({ form }: { form: ProfileForm }) {
   const { t } = useTranslation();
-  const { preview, pickAvatar, submit } = form;
+  const {
+    preview,
+    nameInputRef,
+    changeName,
+    pickAvatar,
+    removeAvatar,
+    submit,
+  } = form;
   const hasPhoto = preview.avatarUrl !== null;
   const displayName = preview.displayName.trim();
 
@@ -34,7 +41,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
       <View style={styles.photoButtons}>
         <PillButton
           label={t(`auth.profile.${hasPhoto ? 'changePhoto' : 'addPhoto'}`)}
-          icon="image-outline"
+          icon={hasPhoto ? undefined : 'image-outline'}
           variant="soft"
           size="small"
           isPending={pickAvatar.isPending}
@@ -42,14 +49,16 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         />
         {hasPhoto && (
           <PillButton
-            label={t('auth.profile.removePhoto')}
+            label={t('auth.profile.remove')}
+            aria-label={t('auth.profile.removePhoto')}
             variant="muted"
             size="small"
-            onPress={form.removeAvatar}
+            onPress={removeAvatar}
           />
         )}
       </View>
       <TextField
+        ref={nameInputRef}
         label={t('auth.profile.name')}
         placeholder={t('auth.profile.namePlaceholder')}
         value={preview.displayName}
@@ -58,7 +67,7 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
-        onChangeText={form.changeName}
+        onChangeText={changeName}
       />
     </View>
   );

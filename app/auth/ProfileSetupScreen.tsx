@@ -34,6 +34,7 @@ export function ProfileSetupScreen({
 
   return (
     <AuthLayout
+      inputRef={form.nameInputRef}
       titleBar={
         <TitleBar
           trailing={

@@ -9,8 +9,8 @@ import { useDevice, useSession } from '@/hooks/useStores';
 import type { SignInProvider } from '@/services/device/Device';
 import { spacing } from '@/styles';
 
-const BUTTON_LOOKS = {
-  apple: { icon: 'logo-apple', variant: 'inverse' },
+const BUTTON_PROPS = {
+  apple: { icon: 'logo-apple', variant: 'apple' },
   google: { icon: 'logo-google', variant: 'outline' },
 } as const;
 
@@ -22,7 +22,7 @@ function ProviderButton({ provider }: { provider: SignInProvider }) {
   );
   return (
     <PillButton
-      {...BUTTON_LOOKS[provider.id]}
+      {...BUTTON_PROPS[provider.id]}
       label={t(`auth.welcome.provider.${provider.id}`)}
       isPending={signIn.isPending}
       onPress={() => signIn.run(provider)}

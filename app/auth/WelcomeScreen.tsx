@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  type ScrollView,
   StyleSheet,
   type TextInput,
   useWindowDimensions,
@@ -10,9 +9,9 @@ import {
 import type { AuthScreenProps } from '@/app/navigation/routes';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FormScroll } from '@/components/FormScroll';
 import { PillButton } from '@/components/PillButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScreenScroll } from '@/components/ScreenScroll';
 import { TextField } from '@/components/TextField';
 import { VerandaIllustration } from '@/components/VerandaIllustration';
 import { Wordmark } from '@/components/Wordmark';
@@ -31,15 +30,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const requestCode = useCodeRequest((request) =>
     navigation.navigate('CodeEntry', request),
   );
-  const scrollRef = useRef<ScrollView>(null);
   const inputRef = useRef<TextInput>(null);
-  const formOffset = useRef(0);
-
-  /** The keyboard shrinks the scroll view, which would hide the form. */
-  function revealFocusedForm() {
-    if (!inputRef.current?.isFocused()) return;
-    scrollRef.current?.scrollTo({ y: formOffset.current - spacing.lg });
-  }
 
   function changeEmail(text: string) {
     setEmail(text);
@@ -48,7 +39,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
 
   return (
     <ScreenFrame background="stone" avoidsKeyboard>
-      <ScreenScroll ref={scrollRef} onLayout={revealFocusedForm}>
+      <FormScroll inputRef={inputRef}>
         <View style={styles.hero}>
           <VerandaIllustration
             width={height * ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT_RATIO}
@@ -58,13 +49,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
             {t('auth.welcome.tagline')}
           </AppText>
         </View>
-        <Card
-          isPanel
-          style={styles.form}
-          onLayout={(event) => {
-            formOffset.current = event.nativeEvent.layout.y;
-          }}
-        >
+        <Card isPanel style={styles.form}>
           <TextField
             ref={inputRef}
             label={t('auth.welcome.email')}
@@ -91,7 +76,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
           />
           <ProviderButtons />
         </Card>
-      </ScreenScroll>
+      </FormScroll>
     </ScreenFrame>
   );
 }

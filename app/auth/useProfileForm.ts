@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import type { Person } from '@/domain/models';
 import { useAction } from '@/hooks/useAction';
 import { useErrorToast } from '@/hooks/useErrorToast';
@@ -15,6 +16,7 @@ export function useProfileForm(
   saveProfile: (input: ProfileInput) => Promise<void>,
 ) {
   const device = useDevice();
+  const nameInputRef = useRef<TextInput>(null);
   const [displayName, setDisplayName] = useState(profile.displayName);
   // Undefined keeps the current avatar, and null removes it.
   const [avatar, setAvatar] = useState<PickedAvatar | null>();
@@ -36,6 +38,7 @@ export function useProfileForm(
     preview: { userId: profile.userId, displayName, avatarUrl },
     hasChanges:
       displayName !== profile.displayName || avatarUrl !== profile.avatarUrl,
+    nameInputRef,
     changeName(text: string) {
       setDisplayName(text);
       submit.clearError();

@@ -11,6 +11,7 @@ export const home = {
   enter: 'Enter',
   return: 'Return',
   openToFriends: 'Open to all my friends',
+  openToOwnersFriends: 'Open to all friends',
   roomFriends_zero: 'Room · Only me',
   roomFriends_one: 'Room · {{count}} friend',
   roomFriends_other: 'Room · {{count}} friends',
@@ -19,7 +20,7 @@ export const home = {
   nameAndOthers_other: '{{name}} and {{count}} others',
   nobodyWorking: {
     title: 'It’s quiet right now',
-    message: 'Enter a space and we’ll let your friends know.',
+    message: 'Drop in, and we’ll tell your friends.',
   },
   noFriends: {
     title: 'Add a friend to start working together',

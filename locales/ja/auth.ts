@@ -32,6 +32,7 @@ export const auth: Translation<typeof english> = {
     nameHint: '名前と写真は、フレンドと同じスペースにいる人に表示されます。',
     addPhoto: '写真を追加',
     changePhoto: '写真を変更',
+    remove: '削除',
     removePhoto: '写真を削除',
     continue: 'はじめる',
     signOut: 'ログアウト',

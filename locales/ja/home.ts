@@ -14,6 +14,7 @@ export const home: Translation<typeof english> = {
   enter: '入る',
   return: '戻る',
   openToFriends: 'フレンドなら誰でも',
+  openToOwnersFriends: 'フレンドなら誰でも',
   roomFriends_zero: 'ルーム · 自分のみ',
   roomFriends_other: 'ルーム · フレンド{{count}}人',
   nameSeparator: '、',

@@ -45,30 +45,40 @@ export const OccupiedSpace = memo(function OccupiedSpace({
         onPress={() => navigation.navigate('Space', { spaceId })}
       >
         <View style={styles.header}>
-          <AppText variant="heading" style={styles.title}>
-            {title}
-          </AppText>
+          <View style={styles.titles}>
+            <AppText variant="heading">{title}</AppText>
+            <View style={styles.type}>
+              <Icon
+                name={SPACE_ICONS[type].icon}
+                size={14}
+                color="textSecondary"
+              />
+              <AppText
+                variant="subhead"
+                color="textSecondary"
+                style={styles.typeText}
+              >
+                {`${t(`common.spaceType.${type}`)} · `}
+                <AppText variant="subhead" weight="semibold">
+                  {formatOccupancy(space)}
+                </AppText>
+              </AppText>
+            </View>
+          </View>
           <FocusBadge session={focus} isStale={isStale} />
         </View>
-        <View style={styles.type}>
-          <Icon name={SPACE_ICONS[type].icon} size={14} color="textSecondary" />
-          <AppText variant="subhead" color="textSecondary" style={styles.title}>
-            {`${t(`common.spaceType.${type}`)} · `}
-            <AppText variant="subhead" weight="semibold">
-              {formatOccupancy(space)}
-            </AppText>
-          </AppText>
-        </View>
         <View style={styles.footer}>
-          <AvatarStack users={occupants} />
-          <AppText
-            variant="subhead"
-            color="textSecondary"
-            numberOfLines={2}
-            style={styles.names}
-          >
-            {formatOccupantNames(t, occupants, userId)}
-          </AppText>
+          <View style={styles.people}>
+            <AvatarStack users={occupants} />
+            <AppText
+              variant="subhead"
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.names}
+            >
+              {formatOccupantNames(t, occupants, userId)}
+            </AppText>
+          </View>
           <View style={{ width, height }} />
         </View>
       </PressTarget>
@@ -89,24 +99,32 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    rowGap: 6,
   },
-  title: { flexShrink: 1 },
+  titles: { maxWidth: '100%' },
   type: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     marginTop: 2,
   },
+  typeText: { flexShrink: 1 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     marginTop: spacing.sm,
   },
-  names: { flex: 1 },
+  people: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  names: { maxWidth: '100%' },
   button: { position: 'absolute', end: spacing.lg, bottom: VERTICAL_PADDING },
 });

@@ -19,7 +19,7 @@ function formatOwnSubtitle(t: TFunction, space: Space): string {
 
 function formatFriendSubtitle(t: TFunction, { type, owner }: Space): string {
   return type === 'free'
-    ? t('common.spaceType.free')
+    ? t('home.openToOwnersFriends')
     : `${t('common.spaceType.room')} · ${owner.displayName}`;
 }
 

@@ -8,8 +8,8 @@ import { EditorTitleBar } from '@/app/navigation/EditorTitleBar';
 import type { MainScreenProps } from '@/app/navigation/routes';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { FormScroll } from '@/components/FormScroll';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { ScreenScroll } from '@/components/ScreenScroll';
 import { useProfile, useSession } from '@/hooks/useStores';
 import { spacing } from '@/styles';
 
@@ -36,14 +36,14 @@ export function EditProfileScreen({
         isSaving={form.submit.isPending}
         onSave={form.submit.run}
       />
-      <ScreenScroll>
+      <FormScroll inputRef={form.nameInputRef}>
         <Card style={styles.card}>
           <ProfileFields form={form} />
         </Card>
         <AppText variant="subhead" color="textSecondary" style={styles.hint}>
           {t('auth.profile.nameHint')}
         </AppText>
-      </ScreenScroll>
+      </FormScroll>
       <DiscardPrompt hasChanges={form.hasChanges && !isSaved} />
     </ScreenFrame>
   );

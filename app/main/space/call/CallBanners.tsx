@@ -1,22 +1,16 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
-import { SECOND_MS } from '@/domain/time';
 import { useAction } from '@/hooks/useAction';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useSecondsUntil } from '@/hooks/useSecondsUntil';
 import { useAudio, useCall, useDevice } from '@/hooks/useStores';
 import { spacing } from '@/styles';
 
 /** `deadlineMs` is device time. */
 function ReconnectCountdown({ deadlineMs }: { deadlineMs: number }) {
   const { t } = useTranslation();
-  const [nowMs, setNowMs] = useState(() => Date.now());
-  useEffect(() => {
-    const intervalId = setInterval(() => setNowMs(Date.now()), SECOND_MS);
-    return () => clearInterval(intervalId);
-  }, []);
-  const count = Math.max(1, Math.round((deadlineMs - nowMs) / SECOND_MS));
+  const count = Math.max(1, useSecondsUntil(deadlineMs));
   return (
     <Banner
       tone="warning"

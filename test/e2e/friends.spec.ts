@@ -4,8 +4,8 @@ import {
   getHeading,
   openTab,
   pressAndConfirm,
-  signInByEmail,
 } from './support/navigation';
+import { signInByEmail } from './support/signIn';
 
 function getCodeField(page) {
   return page.getByRole('textbox', { name: 'Enter a friend’s code' });

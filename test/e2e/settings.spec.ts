@@ -11,8 +11,8 @@ import {
   getHeading,
   openTab,
   pressAndConfirm,
-  signInByEmail,
 } from './support/navigation';
+import { signInByEmail } from './support/signIn';
 
 async function signOut(page) {
   await openTab(page, 'Settings');

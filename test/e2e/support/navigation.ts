@@ -1,5 +1,3 @@
-import { readSignInCode } from './mail';
-
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -16,11 +14,4 @@ export function openTab(page, name) {
 export async function pressAndConfirm(page, name) {
   await getButton(page, name).click();
   await getButton(page.getByRole('dialog'), name).click();
-}
-
-/** Signs in from the Welcome screen with the first code sent to `email`. */
-export async function signInByEmail(page, email) {
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await getButton(page, 'Continue').click();
-  await page.getByLabel('Sign-in code').fill(await readSignInCode(email));
 }

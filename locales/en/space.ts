@@ -19,7 +19,7 @@ export const space = {
   seatsOpen_other: '{{count}} seats open',
   empty: {
     title: 'Nobody’s here yet',
-    message: 'Go in and start working. Friends can drop in any time.',
+    message: 'Be the first. Friends can drop in any time.',
   },
   hint: {
     leavesCall: 'Entering leaves your current call.',
@@ -50,7 +50,7 @@ export const space = {
   },
   waiting: {
     title: 'Waiting for friends',
-    message: 'Get started. You’ll hear friends as soon as they drop in.',
+    message: 'You’ll hear them when they drop in.',
   },
   controls: {
     mute: 'Mute',

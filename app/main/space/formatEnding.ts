@@ -13,7 +13,7 @@ const ICONS: Record<CallEndReason, IconName> = {
   'no-access': 'lock-closed-outline',
   replaced: 'phone-portrait-outline',
   expired: 'time-outline',
-  'connection-lost': 'cloud-offline-outline',
+  'connection-lost': 'cellular-outline',
 };
 
 export function formatEnding(t: TFunction, reason: CallEndReason): EndingText {

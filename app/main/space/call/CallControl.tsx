@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 6,
+    paddingHorizontal: 1,
   },
   circle: {
     width: CIRCLE_SIZE,

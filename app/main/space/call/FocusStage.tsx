@@ -22,7 +22,7 @@ import {
 import { getDialCaptionKey } from './dialCaption';
 import type { StageProps } from './TileStage';
 
-const GRID_ROW_HEIGHT = 80;
+const GRID_ROW_HEIGHT = 74;
 /** The timeline, its caption and the gaps around the dial. */
 const PROGRESS_HEIGHT = 92;
 

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { PillButton } from '@/components/PillButton';
 import { VerandaIllustration } from '@/components/VerandaIllustration';
 import type { Participant, Space } from '@/domain/models';
+import { useCall } from '@/hooks/useStores';
 import { spacing } from '@/styles';
 import { OpenSeatsTile } from '../participants/OpenSeats';
 import { ParticipantTile } from '../participants/ParticipantTile';
@@ -63,6 +64,8 @@ export function TileStage({
   const participants = [self, ...peers];
   const { length: count } = participants;
   const { columnCount, avatarSize, hasSpareCell } = getTileLayout(count, area);
+  const isReconnecting = useCall(({ status }) => status === 'reconnecting');
+  const hasDetails = isReconnecting || participants.some(({ goal }) => goal);
   return (
     <>
       <TileGrid columnCount={columnCount} gap={spacing.sm} style={styles.grid}>
@@ -72,6 +75,7 @@ export function TileStage({
             participant={participant}
             avatarSize={avatarSize}
             variant={count <= MAX_WIDE_TILE_COUNT ? 'wide' : 'narrow'}
+            reservesDetail={hasDetails}
             onPress={onParticipantPress}
           />
         ))}

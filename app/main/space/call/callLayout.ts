@@ -9,6 +9,8 @@ const HERO_AVATAR_SIZE = 112;
 const AVATAR_SIZES = [HERO_AVATAR_SIZE, avatarSizes.tile, avatarSizes.profile];
 /** The largest share of a tile that its avatar may take. */
 const AVATAR_TO_TILE_RATIO = { width: 0.68, height: 0.5 };
+/** The waiting card takes the rest. */
+const LONE_TILE_HEIGHT_RATIO = 0.38;
 
 export interface Size {
   width: number;
@@ -24,11 +26,13 @@ function getColumnCount(participantCount: number): number {
 /** Chooses the columns and the largest avatar with which the tiles fit `area`. */
 export function getTileLayout(participantCount: number, area: Size) {
   const columnCount = getColumnCount(participantCount);
-  // A lone tile shares the area with the waiting card.
-  const rowCount = Math.max(2, Math.ceil(participantCount / columnCount));
+  const tileHeight =
+    participantCount === 1
+      ? area.height * LONE_TILE_HEIGHT_RATIO
+      : area.height / Math.ceil(participantCount / columnCount);
   const maxAvatarSize = Math.min(
     (area.width / columnCount) * AVATAR_TO_TILE_RATIO.width,
-    (area.height / rowCount) * AVATAR_TO_TILE_RATIO.height,
+    tileHeight * AVATAR_TO_TILE_RATIO.height,
     columnCount === 1 ? HERO_AVATAR_SIZE : avatarSizes.tile,
   );
   return {

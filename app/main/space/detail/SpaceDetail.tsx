@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FocusCard } from '@/app/main/focus/FocusCard';
 import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { AppText } from '@/components/AppText';
@@ -27,6 +27,8 @@ import { ParticipantRow } from '../participants/ParticipantRow';
 import { useParticipantMenu } from '../participants/useParticipantMenu';
 import { useSpaceActions } from '../useSpaceActions';
 import { EnterFooter } from './EnterFooter';
+
+const ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT_RATIO = 0.26;
 
 interface SpaceDetailProps {
   space: Space;
@@ -77,6 +79,7 @@ export function SpaceDetail({ space, participants }: SpaceDetailProps) {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
   const isOnline = useIsOnline();
+  const { height } = useWindowDimensions();
   const { share, edit } = useSpaceActions(space);
   const phase = useRunningPhase(space.focus);
   const present = usePresentParticipants(participants);
@@ -132,7 +135,10 @@ export function SpaceDetail({ space, participants }: SpaceDetailProps) {
           <Card isPadded={false}>
             <StatusMessage
               illustration={
-                <VerandaIllustration hasFriend={false} width={220} />
+                <VerandaIllustration
+                  hasFriend={false}
+                  width={height * ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT_RATIO}
+                />
               }
               title={t('space.empty.title')}
               message={t('space.empty.message')}

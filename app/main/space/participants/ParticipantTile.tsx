@@ -10,6 +10,7 @@ import {
   getTileTint,
   radii,
   spacing,
+  typography,
   useTheme,
 } from '@/styles';
 import { ParticipantAvatar } from './ParticipantAvatar';
@@ -22,6 +23,8 @@ interface ParticipantTileProps {
   avatarSize: number;
   /** `wide` adds the goal or the connection state; `bare` has no background. */
   variant: 'wide' | 'narrow' | 'bare';
+  /** Keeps a line below the name, which aligns this tile with neighbours that use theirs. */
+  reservesDetail?: boolean;
   /** Must keep its identity, or every tile renders with its parent. */
   onPress: (participant: Participant) => void;
 }
@@ -65,6 +68,7 @@ export const ParticipantTile = memo(function ParticipantTile({
   participant,
   avatarSize,
   variant,
+  reservesDetail = false,
   onPress,
 }: ParticipantTileProps) {
   const { name, voiceState, voiceText, accessibilityLabel } =
@@ -80,7 +84,12 @@ export const ParticipantTile = memo(function ParticipantTile({
     <PressTarget
       aria-label={accessibilityLabel}
       onPress={() => onPress(participant)}
-      style={[styles.tile, isWide && styles.wide, isLarge && styles.large]}
+      style={[
+        styles.tile,
+        variant === 'bare' && styles.bare,
+        isWide && styles.wide,
+        isLarge && styles.large,
+      ]}
     >
       {variant !== 'bare' && (
         <TileBackground userId={userId} voiceState={voiceState} />
@@ -104,13 +113,16 @@ export const ParticipantTile = memo(function ParticipantTile({
             {name}
           </AppText>
         </View>
-        {isWide && Boolean(detail) && (
+        {isWide && (Boolean(detail) || reservesDetail) && (
           <AppText
             variant="caption"
             color={voiceState === 'unreachable' ? 'warning' : 'textSecondary'}
             align="center"
-            numberOfLines={isLarge ? 2 : 1}
-            style={goalDone && detail === goal && styles.doneGoal}
+            numberOfLines={1}
+            style={[
+              styles.detail,
+              goalDone && detail === goal && styles.doneGoal,
+            ]}
           >
             {detail}
           </AppText>
@@ -129,8 +141,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  wide: { padding: spacing.sm, paddingHorizontal: spacing.md },
-  large: { gap: spacing.md },
+  bare: { gap: spacing.xs, paddingTop: 6, paddingBottom: 2 },
+  wide: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  large: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
   background: { position: 'absolute', inset: 0, borderRadius: radii.panel },
   outline: { borderWidth: 1 },
   speakingOutline: { borderWidth: 2 },
@@ -142,5 +155,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   name: { flexShrink: 1 },
+  detail: { minHeight: typography.caption.lineHeight },
   doneGoal: { textDecorationLine: 'line-through' },
 });

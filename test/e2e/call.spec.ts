@@ -2,7 +2,8 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { RECONNECT_TIMEOUT_MS } from '@/domain/limits';
 import { SECOND_MS } from '@/domain/time';
 import { createRoom, expect, getAdmin, test } from './support/fixtures';
-import { getButton, openSpace } from './support/space';
+import { getButton, getHeading } from './support/navigation';
+import { openSpace } from './support/space';
 
 async function enterCall(openApp, user, spaceId, options?) {
   const page = await openSpace(openApp, user, spaceId, options);
@@ -21,7 +22,6 @@ function pollPresence(spaceId, user) {
   );
 }
 
-const getHeading = (page, name) => page.getByRole('heading', { name });
 const getAlert = (page, hasText) => page.getByRole('alert').filter({ hasText });
 
 test('check 3: drop-in call, on the fake voice channel', async ({

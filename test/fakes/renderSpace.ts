@@ -1,14 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { buildOccupant, buildPresence, buildSpace } from './models';
 import { applyChange, renderApp } from './renderApp';
-
-export const getButton = (name) => screen.getByRole('button', { name });
-export const queryButton = (name) => screen.queryByRole('button', { name });
-
-export function pressButton(name) {
-  const button = getButton(name);
-  return applyChange(() => fireEvent.press(button));
-}
 
 /**
  * Opens Space detail for the space `room`, with `peerNames` in it. `space` and

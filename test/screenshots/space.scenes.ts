@@ -1,7 +1,8 @@
 import { DEFAULT_FOCUS_SETTINGS } from '@/domain/focusSettings';
 import { MINUTE_MS } from '@/domain/time';
 import { updateAlertSettings } from '@/test/e2e/support/alerts';
-import { getButton, openSpace } from '@/test/e2e/support/space';
+import { getButton } from '@/test/e2e/support/navigation';
+import { openSpace } from '@/test/e2e/support/space';
 import { backdateFocus, createRoom, expect, scene } from './support/fixtures';
 
 const GOALS = {
@@ -58,6 +59,14 @@ scene(
     await getButton(page, t('common.cancel')).click();
     await getButton(page, t('space.minimize')).click();
     await capture(page, 'space-mini-bar');
+    await page.getByText(t('common.myFreeSpace')).click();
+    await waitForText(page, t('space.hint.leavesCall'));
+    await capture(page, 'space-during-other-call');
+
+    await getButton(page, t('space.controls.leave')).click();
+    await page.route('**/enterSpace', () => {});
+    await getButton(page, t('space.enter')).click();
+    await capture(page, 'space-entering');
   },
 );
 
@@ -210,8 +219,13 @@ scene(
     await waitForText(page, t('space.voice.connecting'));
     await capture(page, 'space-unreachable');
 
-    await page.frame('voice-engine').evaluate(() => location.reload());
-    await waitForText(page, t('space.voiceFailed.title'));
+    // The channel restarts its engine once; the second reload is a failure.
+    await expect(async () => {
+      await page.frame('voice-engine').evaluate(() => location.reload());
+      await page
+        .getByText(t('space.voiceFailed.title'))
+        .waitFor({ timeout: 3000 });
+    }).toPass();
     await capture(page, 'space-voice-failed');
   },
 );

@@ -1,15 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AppError } from '@/domain/errors';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { getButton, pressButton } from '@/test/fakes/interactions';
 import { buildFocusSession, buildSpace, USER } from '@/test/fakes/models';
 import { applyChange } from '@/test/fakes/renderApp';
-import {
-  getButton,
-  pressButton,
-  queryButton,
-  renderCall,
-  renderSpace,
-} from '@/test/fakes/renderSpace';
+import { renderCall, renderSpace } from '@/test/fakes/renderSpace';
 
 jest.useFakeTimers();
 
@@ -85,7 +80,7 @@ describe('before entry', () => {
   ])('Edit for %s', async (_name, space, isOffered) => {
     await renderSpace({ space });
 
-    expect(queryButton('Edit') !== null).toBe(isOffered);
+    expect(screen.queryByText('Edit') !== null).toBe(isOffered);
   });
 
   test('the shared link names the owner of the own Free space', async () => {
@@ -286,5 +281,15 @@ describe('the mini call bar', () => {
     await pressButton('Back to Home');
 
     expect(screen.queryByTestId('mini-call-bar')).toBeNull();
+  });
+
+  test('shows an ending that another screen covered', async () => {
+    const { backend, device } = await renderCall({ space: { owner: USER } });
+    await pressButton('Edit');
+    await applyChange(() => backend.updateSpace('room', { occupants: [] }));
+
+    await applyChange(() => device.openLink('engawa://friend/ZZZZ2222'));
+
+    expectText('You left while you were away');
   });
 });

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MainScreenProps } from '@/app/navigation/routes';
 import type { Space } from '@/domain/models';
@@ -11,15 +12,17 @@ import { PhaseTransition } from './call/PhaseTransition';
 import { SpaceDetail } from './detail/SpaceDetail';
 import { UnavailableSpace } from './detail/UnavailableSpace';
 
-/** The screen explains why the call in `spaceId` ended, so the mini call bar need not repeat it. */
+/** Once the user has seen why the call in `spaceId` ended, the mini call bar need not repeat it. */
 function useDismissEndingOnExit(spaceId: string) {
   const { call } = useUserStores();
-  useEffect(
-    () => () => {
-      const { ending, dismissEnding } = call.getState();
-      if (ending?.spaceId === spaceId) dismissEnding();
-    },
-    [call, spaceId],
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        const { ending, dismissEnding } = call.getState();
+        if (ending?.spaceId === spaceId) dismissEnding();
+      },
+      [call, spaceId],
+    ),
   );
 }
 

@@ -1,9 +1,5 @@
 import { formatLink } from '@/domain/links';
 
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 /** Opens the app through a link to `spaceId`. `options` are those of `openApp`. */
 export function openSpace(openApp, user, spaceId, options = {}) {
   const link = formatLink({ kind: 'space', spaceId });

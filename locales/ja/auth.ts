@@ -13,7 +13,7 @@ export const auth: Translation<typeof english> = {
   },
   code: {
     title: 'メールをご確認ください',
-    instruction: '届いた{{length}}桁のコードを入力してください',
+    instruction: '{{length}}桁のコードを送信しました',
     label: '認証コード',
     validity: 'コードの有効期限は{{minutes}}分です。',
     notSent: 'まだ再送信できません。最後に届いたコードをお使いください。',
@@ -26,10 +26,10 @@ export const auth: Translation<typeof english> = {
   profile: {
     setupTitle: 'プロフィールを設定',
     setupMessage: 'フレンドに表示されます。',
-    editTitle: 'プロフィールを編集',
+    editTitle: 'プロフィール',
     name: '表示名',
     namePlaceholder: 'ニックネームなど',
-    nameHint: '名前と写真は、フレンドと同じスペースにいる人に表示されます。',
+    nameHint: '名前と写真は、フレンドや、同じスペースにいる人に表示されます。',
     addPhoto: '写真を追加',
     changePhoto: '写真を変更',
     remove: '削除',

@@ -25,12 +25,12 @@ export const home: Translation<typeof english> = {
   },
   noFriends: {
     title: 'フレンドを追加して\nいっしょに作業しよう',
-    message: 'フレンドコードを一度交換すれば、いつでも気軽に立ち寄れます。',
+    message: 'コードを一度交換すれば、\nいつでも立ち寄れます。',
     action: 'フレンドを追加',
   },
   noCache: {
     title: 'まだ表示できません',
-    message: 'オンラインに戻ると、スペースが表示されます。',
+    message: 'オンラインに戻ると、\nスペースが表示されます。',
   },
   listenerError: {
     title: '再接続中…',
@@ -40,7 +40,7 @@ export const home: Translation<typeof english> = {
     label: 'スペースやフレンドを検索',
     clear: '検索をクリア',
     noMatchTitle: '見つかりませんでした',
-    noMatchMessage: 'フレンド名かルーム名で検索してください。',
+    noMatchMessage: 'フレンド名かルーム名で\n検索してください。',
     emptyTitle: 'スペースがありません',
     emptyMessage:
       'フレンドを追加すると、その人のフリースペースが表示されます。',

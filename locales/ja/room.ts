@@ -8,12 +8,12 @@ export const room: Translation<typeof english> = {
   namePlaceholder: '卒論チーム、夜ふかし部など',
   whoCanEnter: '入れるフレンド',
   selectedCount: '{{selectedCount}}人選択中',
-  capacityHint: '何人でも選べます。同時に入れるのは{{capacity}}人までです。',
+  capacityHint: '何人でも選べます（同時通話は{{capacity}}人まで）',
   search: 'フレンドを検索',
   clearSearch: '検索をクリア',
   noMatch: {
     title: '見つかりませんでした',
-    message: '別の名前で検索してください。',
+    message: '別の名前でお試しください。',
   },
   noFriends: {
     title: 'フレンドがいません',

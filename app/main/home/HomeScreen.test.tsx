@@ -37,7 +37,7 @@ test('an occupied space shows its type, occupancy, people and focus', async () =
   await renderHome(buildSpace({ occupants, focus }));
 
   expect(getButton(/Manga club/)).toHaveTextContent(
-    /Focus · 18 min left.*Room · 3\/6.*Mio, Ren, Sora/,
+    /Room · 3\/6.*Focus · 18 min left.*Mio, Ren, Sora/,
   );
 });
 

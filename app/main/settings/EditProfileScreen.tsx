@@ -6,12 +6,12 @@ import { useProfileForm } from '@/app/auth/useProfileForm';
 import { DiscardPrompt } from '@/app/navigation/DiscardPrompt';
 import { EditorTitleBar } from '@/app/navigation/EditorTitleBar';
 import type { MainScreenProps } from '@/app/navigation/routes';
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { FormScroll } from '@/components/FormScroll';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useProfile, useSession } from '@/hooks/useStores';
 import { spacing } from '@/styles';
+import { Footnote } from './Footnote';
 
 export function EditProfileScreen({
   navigation,
@@ -40,9 +40,7 @@ export function EditProfileScreen({
         <Card style={styles.card}>
           <ProfileFields form={form} />
         </Card>
-        <AppText variant="subhead" color="textSecondary" style={styles.hint}>
-          {t('auth.profile.nameHint')}
-        </AppText>
+        <Footnote text={t('auth.profile.nameHint')} />
       </FormScroll>
       <DiscardPrompt hasChanges={form.hasChanges && !isSaved} />
     </ScreenFrame>
@@ -51,5 +49,4 @@ export function EditProfileScreen({
 
 const styles = StyleSheet.create({
   card: { marginTop: spacing.sm, paddingTop: spacing.xxl },
-  hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

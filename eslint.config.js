@@ -61,6 +61,14 @@ module.exports = defineConfig([
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       'react-native/no-unused-styles': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'zod',
+          message:
+            "Import 'zod/v3': Metro bundles all of the main entry, including every locale.",
+        },
+      ],
       // The type checker reports these; the rules reparse every dependency.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

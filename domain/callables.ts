@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { emailSchema, friendCodeSchema, signInCodeSchema } from './codes';
 import { focusSettingsSchema } from './focusSettings';
 import { idSchema } from './ids';

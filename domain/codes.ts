@@ -1,4 +1,5 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
+import type { InputIssue } from './errors';
 import { FRIEND_CODE_LENGTH, SIGN_IN_CODE_LENGTH } from './limits';
 
 /** Digits and capitals without the look-alikes 0, O, 1, I and L. */
@@ -21,16 +22,23 @@ export function formatFriendCode(friendCode: string): string {
 
 export const emailSchema = z
   .string()
-  .overwrite((text) => text.normalize('NFKC').trim().toLowerCase())
-  .max(MAX_EMAIL_LENGTH, 'email-invalid')
-  .pipe(z.email('email-invalid'));
+  .transform((text) => text.normalize('NFKC').trim().toLowerCase())
+  .pipe(z.string().max(MAX_EMAIL_LENGTH, 'email-invalid'))
+  .pipe(z.string().email('email-invalid'));
 
-export const signInCodeSchema = z
-  .string()
-  .overwrite(normalizeCode)
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'sign-in-code-format');
+function createCodeSchema(pattern: RegExp, issue: InputIssue) {
+  return z
+    .string()
+    .transform(normalizeCode)
+    .pipe(z.string().regex(pattern, issue));
+}
 
-export const friendCodeSchema = z
-  .string()
-  .overwrite(normalizeCode)
-  .regex(new RegExp(`^[A-Z0-9]{${FRIEND_CODE_LENGTH}}$`), 'friend-code-format');
+export const signInCodeSchema = createCodeSchema(
+  new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`),
+  'sign-in-code-format',
+);
+
+export const friendCodeSchema = createCodeSchema(
+  new RegExp(`^[A-Z0-9]{${FRIEND_CODE_LENGTH}}$`),
+  'friend-code-format',
+);

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {
   BREAK_MINUTES_RANGE,
   CYCLE_COUNT_RANGE,
@@ -6,7 +6,7 @@ import {
 } from './limits';
 
 function createRangeSchema(range: { min: number; max: number }) {
-  return z.int().min(range.min).max(range.max);
+  return z.number().int().min(range.min).max(range.max);
 }
 
 export const focusSettingsSchema = z.object({

@@ -1,5 +1,5 @@
 /** What the app works with: documents with their IDs and with times in epoch milliseconds. */
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { FocusRecordDocument, Profile, SpaceType } from './documents';
 import { focusSettingsSchema } from './focusSettings';
 

@@ -1,11 +1,11 @@
-import type * as z from 'zod';
+import type * as z from 'zod/v3';
 import { AppError, INPUT_ISSUES } from './errors';
 
 /**
  * Returns `input` as normalised by `schema`.
  * @throws AppError with reason `invalid-input`, describing the first issue.
  */
-export function parseInput<Schema extends z.ZodType>(
+export function parseInput<Schema extends z.ZodTypeAny>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {

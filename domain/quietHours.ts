@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 
 export interface QuietHours {
   /** 'HH:mm' in `timeZone`; null when quiet hours are off. */

@@ -1,5 +1,5 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import {
   MAX_CODE_UNITS_PER_GRAPHEME,
   MAX_DISPLAY_NAME_LENGTH,
@@ -50,12 +50,12 @@ export function toSearchKey(text: string): string {
 function createTextSchema(maxLength: number) {
   return z
     .string()
-    .overwrite(normalizeText)
+    .transform(normalizeText)
     .refine(
       (text) =>
         text.length <= maxLength * MAX_CODE_UNITS_PER_GRAPHEME &&
         countGraphemes(text) <= maxLength,
-      { error: 'text-too-long', params: { maxLength } },
+      { message: 'text-too-long', params: { maxLength } },
     )
     .refine(
       (text) => !UNSUPPORTED_CHARACTER.test(text),

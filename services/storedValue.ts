@@ -1,8 +1,12 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { KeyValueStorage } from './device/Device';
 import { logFailure } from './logFailure';
 
 const FORMAT_VERSION = 1;
+const envelopeSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  value: z.unknown(),
+});
 
 export interface StoredValue<Value> {
   /** Resolves to null when nothing valid is stored. */
@@ -17,15 +21,12 @@ export function createStoredValue<Value>(
   key: string,
   schema: z.ZodType<Value>,
 ): StoredValue<Value> {
-  const envelopeSchema = z.object({
-    version: z.literal(FORMAT_VERSION),
-    value: schema,
-  });
   return {
     async load() {
       try {
         const json = await storage.getItem(key);
-        return json ? envelopeSchema.parse(JSON.parse(json)).value : null;
+        if (!json) return null;
+        return schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
       } catch (error) {
         logFailure(`Loading "${key}"`)(error);
         return null;

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '@/domain/time';
 import type { Unsubscribe } from '@/services/emitter';

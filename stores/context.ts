@@ -1,5 +1,5 @@
 import type { i18n as I18n } from 'i18next';
-import type * as z from 'zod';
+import type * as z from 'zod/v3';
 import type { Device } from '@/services/device/Device';
 import type { Backend, UserDatabase } from '@/services/firebase/Backend';
 import type { PushGateway } from '@/services/push/PushGateway';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 import {
   DEFAULT_FOCUS_SETTINGS,

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { logFailure } from '@/services/logFailure';
 import type { ClockStore } from './clockStore';
 import type { UserContext } from './context';

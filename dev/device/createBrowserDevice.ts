@@ -1,6 +1,6 @@
 import type { Auth } from 'firebase/auth';
 import { TextInput } from 'react-native';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { createBufferedEmitter } from '@/services/device/createBufferedEmitter';
 import { createSignal } from '@/services/device/createSignal';
 import type { Device, Permission } from '@/services/device/Device';

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { MAX_SIGNAL_PAYLOAD_LENGTH } from '@/domain/limits';
 
 const MAX_CANDIDATE_COUNT = 32;
@@ -12,10 +12,10 @@ const audioSdpSchema = z
 
 const peerSignalSchema = z.discriminatedUnion('type', [
   z.object({
-    type: z.literal(['offer', 'answer']),
+    type: z.enum(['offer', 'answer']),
     connectionId: connectionIdSchema,
     /** 0 for the first offer of a connection; each ICE restart adds 1. */
-    offerIndex: z.int().nonnegative(),
+    offerIndex: z.number().int().nonnegative(),
     sdp: audioSdpSchema,
   }),
   z.object({

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import { type Entry, entrySchema } from '@/domain/models';
 import { logFailure } from '@/services/logFailure';
 import type { ClockStore } from '../clockStore';

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import * as z from 'zod';
+import * as z from 'zod/v3';
 import type { CallTokenClaims } from '@/domain/callToken';
 import { HOUR_MS, SECOND_MS } from '@/domain/time';
 
@@ -7,11 +7,12 @@ import { HOUR_MS, SECOND_MS } from '@/domain/time';
 export const TURN_CREDENTIAL_TTL_MS = 12 * HOUR_MS;
 
 const iceServerConfigSchema = z
-  .strictObject({
+  .object({
     urls: z.array(z.string().regex(/^(stun|turn)s?:\S+$/)).min(1),
     /** The TURN REST API secret (coturn's `static-auth-secret`). */
     sharedSecret: z.string().min(1).optional(),
   })
+  .strict()
   .refine(
     ({ urls, sharedSecret }) =>
       sharedSecret || urls.every((url) => url.startsWith('stun')),
@@ -29,8 +30,11 @@ export function parseIceServers(json: string): IceServerConfig[] {
     throw new Error('ICE_SERVERS is not valid JSON');
   }
   const { data, error } = z.array(iceServerConfigSchema).safeParse(value);
-  if (!data) throw new Error(`Invalid ICE_SERVERS: ${z.prettifyError(error)}`);
-  return data;
+  if (data) return data;
+  const faults = error.issues.map(
+    ({ path, message }) => `"${path.join('.')}": ${message}`,
+  );
+  throw new Error(`Invalid ICE_SERVERS at ${faults.join('; ')}`);
 }
 
 /** Replaces each shared secret with an expiring credential for `userId`. */

@@ -1,4 +1,7 @@
+import { getAttendance } from '@/domain/attendance';
+import { DEFAULT_FOCUS_SETTINGS } from '@/domain/focusSettings';
 import { SPACE_CAPACITY } from '@/domain/limits';
+import { MINUTE_MS } from '@/domain/time';
 
 export const USER = {
   ...buildPerson('Hana'),
@@ -71,4 +74,29 @@ export function buildPresence(userId, overrides = {}) {
     lastSeenAtMs: Date.now(),
     ...overrides,
   };
+}
+
+/** A record of 4 × (25 + 5) minutes in Mio's Room, attended for its first `durationMin` minutes. */
+export function buildFocusRecord({
+  durationMin = 120,
+  startedAtMs = Date.now() - durationMin * MINUTE_MS,
+  ...overrides
+} = {}) {
+  const record = {
+    ...DEFAULT_FOCUS_SETTINGS,
+    sessionId: `session-${startedAtMs}`,
+    startedAtMs,
+    spaceType: 'room',
+    spaceOwnerId: 'mio',
+    spaceName: 'Manga club',
+    intervals: [
+      { startMs: startedAtMs, endMs: startedAtMs + durationMin * MINUTE_MS },
+    ],
+    goal: '',
+    goalDone: false,
+    companions: [],
+    ...overrides,
+  };
+  const attendedMs = getAttendance(record, record.intervals).workMs;
+  return { ...record, attendedMs };
 }

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { MainScreenProps } from '@/app/navigation/routes';
 import { Card } from '@/components/Card';
-import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenScroll } from '@/components/ScreenScroll';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StatusMessage } from '@/components/StatusMessage';
-import { TitleBar } from '@/components/TitleBar';
 import { useIsOnline } from '@/hooks/useStores';
 import { formatError } from '@/locales/formatError';
 import { spacing } from '@/styles';
+import { SubScreenFrame } from '../settings/SubScreenFrame';
 import { HistoryList } from './history/HistoryList';
 import { type History, useHistoryDays } from './history/useHistoryDays';
 
@@ -50,23 +48,13 @@ function HistoryPlaceholder({ history }: { history: History }) {
   return <SkeletonRows label={t('common.loading')} rowCount={5} />;
 }
 
-export function FocusHistoryScreen({
-  navigation,
-}: MainScreenProps<'FocusHistory'>) {
+export function FocusHistoryScreen() {
   const { t } = useTranslation();
   const history = useHistoryDays('all');
   const { days, hasNextPage } = history;
 
   return (
-    <ScreenFrame edges={['top']}>
-      <TitleBar
-        title={t('history.title')}
-        exit={{
-          kind: 'back',
-          label: t('common.back'),
-          onPress: () => navigation.goBack(),
-        }}
-      />
+    <SubScreenFrame title={t('history.title')}>
       {days && (days.length > 0 || hasNextPage) ? (
         <HistoryList history={history} days={days} />
       ) : (
@@ -74,7 +62,7 @@ export function FocusHistoryScreen({
           <HistoryPlaceholder history={history} />
         </ScreenScroll>
       )}
-    </ScreenFrame>
+    </SubScreenFrame>
   );
 }
 

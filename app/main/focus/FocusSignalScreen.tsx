@@ -1,20 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import Toast from 'react-native-toast-message';
-import type { MainScreenProps } from '@/app/navigation/routes';
-import { AppText } from '@/components/AppText';
 import { CheckMark } from '@/components/CheckMark';
 import { Icon } from '@/components/Icon';
 import { RowGroup } from '@/components/RowGroup';
-import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenScroll } from '@/components/ScreenScroll';
 import { SectionHeading } from '@/components/SectionHeading';
 import { SettingsRow } from '@/components/SettingsRow';
-import { TitleBar } from '@/components/TitleBar';
 import { useDevice, usePreferences } from '@/hooks/useStores';
 import type { Chime } from '@/services/device/Device';
 import { playPhaseSignal } from '@/stores/focus/phaseSignal';
-import { spacing } from '@/styles';
+import { Footnote } from '../settings/Footnote';
+import { SubScreenFrame } from '../settings/SubScreenFrame';
 
 const OPTIONS = [
   { signal: 'sound', icon: 'volume-high-outline' },
@@ -28,9 +24,7 @@ const CHIMES = [
   { chime: 'finish', icon: 'flag-outline' },
 ] as const;
 
-export function FocusSignalScreen({
-  navigation,
-}: MainScreenProps<'FocusSignal'>) {
+export function FocusSignalScreen() {
   const { t } = useTranslation();
   const device = useDevice();
   const focusSignal = usePreferences((state) => state.focusSignal);
@@ -46,15 +40,7 @@ export function FocusSignalScreen({
   }
 
   return (
-    <ScreenFrame>
-      <TitleBar
-        title={t('focus.signal.title')}
-        exit={{
-          kind: 'back',
-          label: t('common.back'),
-          onPress: () => navigation.goBack(),
-        }}
-      />
+    <SubScreenFrame title={t('focus.signal.title')}>
       <ScreenScroll>
         <SectionHeading title={t('focus.signal.heading')} isFirst />
         <RowGroup dividerInset="icon">
@@ -70,9 +56,11 @@ export function FocusSignalScreen({
             />
           ))}
         </RowGroup>
-        <AppText variant="subhead" color="textSecondary" style={styles.note}>
-          {t(hasSound ? 'focus.signal.soundNote' : 'focus.signal.silentNote')}
-        </AppText>
+        <Footnote
+          text={t(
+            hasSound ? 'focus.signal.soundNote' : 'focus.signal.silentNote',
+          )}
+        />
 
         <SectionHeading title={t('focus.signal.preview')} />
         <RowGroup dividerInset="icon">
@@ -100,8 +88,6 @@ export function FocusSignalScreen({
           ))}
         </RowGroup>
       </ScreenScroll>
-    </ScreenFrame>
+    </SubScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ note: { marginTop: spacing.sm } });

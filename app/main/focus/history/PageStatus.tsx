@@ -23,11 +23,7 @@ export function PageStatus({ history }: { history: History }) {
       );
     }
     if (!history.error) {
-      return (
-        <View accessible role="progressbar" aria-label={t('common.loading')}>
-          <Spinner color="textSecondary" />
-        </View>
-      );
+      return <Spinner label={t('common.loading')} color="textSecondary" />;
     }
     return (
       <>

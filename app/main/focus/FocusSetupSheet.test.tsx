@@ -1,0 +1,183 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { SECOND_MS } from '@/domain/time';
+import { buildFocusSession } from '@/test/fakes/models';
+import { applyChange } from '@/test/fakes/renderApp';
+import { getButton, pressButton, renderCall } from '@/test/fakes/renderSpace';
+import { refuseCallable } from '@/test/fakes/startCall';
+import { installFakeTimers } from '@/test/setup/fakeTimers';
+
+installFakeTimers();
+beforeEach(() => jest.setSystemTime(Date.parse('2027-01-11T13:00+09:00')));
+
+const getSheet = () => within(screen.getByLabelText('Focus together'));
+const getStepper = (name) => screen.getByRole('adjustable', { name });
+const typeGoal = (text) =>
+  fireEvent.changeText(screen.getByLabelText('My goal'), text);
+
+async function openSheet() {
+  await pressButton('Start focus');
+  await applyChange(undefined, SECOND_MS);
+}
+
+async function renderSheet() {
+  const app = await renderCall();
+  await openSheet();
+  return app;
+}
+
+function pressStart() {
+  const button = getSheet().getByRole('button', { name: 'Start focus' });
+  return applyChange(() => fireEvent.press(button));
+}
+
+async function expectSheetClosed() {
+  await applyChange(undefined, SECOND_MS);
+  expect(screen.queryByLabelText('Focus together')).toBeNull();
+}
+
+test('a preset moves the end time', async () => {
+  await renderSheet();
+
+  fireEvent.press(screen.getByRole('radio', { name: /Deep/ }));
+
+  expect(screen.getByText('Ends at 5:00')).toBeOnTheScreen();
+});
+
+test('the end time follows the 24-hour setting', async () => {
+  const { device } = await renderCall();
+  device.uses24HourClock = () => true;
+
+  await openSheet();
+
+  expect(screen.getByText('Ends at 15:00')).toBeOnTheScreen();
+});
+
+test('Start sends the chosen settings', async () => {
+  const { backend } = await renderSheet();
+  await pressButton('Increase Work');
+  await pressButton('Decrease Break');
+  fireEvent.press(screen.getByRole('switch', { name: 'Until stopped' }));
+
+  await pressStart();
+
+  expect(backend.handlers.startFocus).toHaveBeenCalledWith({
+    spaceId: 'room',
+    workMin: 26,
+    breakMin: 4,
+    cycles: null,
+  });
+});
+
+test('holding a button repeats up to the limit', async () => {
+  await renderSheet();
+
+  fireEvent(getButton('Increase Cycles'), 'longPress');
+  for (let count = 0; count < 10; count++) await applyChange(undefined, 100);
+
+  expect(getStepper('Cycles')).toHaveAccessibilityValue({ now: 12 });
+});
+
+test('releasing a held button stops the repeat', async () => {
+  await renderSheet();
+  fireEvent(getButton('Increase Work'), 'longPress');
+
+  fireEvent(getButton('Increase Work'), 'pressOut');
+  await applyChange(undefined, SECOND_MS);
+
+  expect(getStepper('Work')).toHaveAccessibilityValue({ now: 26 });
+});
+
+test('a screen reader swipe steps the value', async () => {
+  await renderSheet();
+
+  fireEvent(getStepper('Work'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+
+  expect(getStepper('Work')).toHaveAccessibilityValue({ text: '24 min' });
+});
+
+test('switching "Until stopped" off restores the cycle count', async () => {
+  await renderSheet();
+  await pressButton('Increase Cycles');
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Until stopped' }));
+  fireEvent.press(screen.getByRole('switch', { name: 'Until stopped' }));
+
+  expect(getStepper('Cycles')).toHaveAccessibilityValue({ now: 5 });
+});
+
+test('the sheet opens with the last-used settings', async () => {
+  const { preferences } = await renderCall();
+  const lastFocusSettings = { workMin: 40, breakMin: 8, cycles: 2 };
+  await applyChange(() =>
+    preferences.getState().updatePreferences({ lastFocusSettings }),
+  );
+
+  await openSheet();
+
+  expect(screen.getByText('80 min work · 16 min break')).toBeOnTheScreen();
+});
+
+test('Start does not wait for the goal to be written', async () => {
+  const { backend } = await renderSheet();
+  backend.database.updatePresence.mockReturnValue(new Promise(() => {}));
+  typeGoal('Ink page 12');
+
+  await pressStart();
+
+  expect(backend.handlers.startFocus).toHaveBeenCalledTimes(1);
+});
+
+test('a goal that is too long blocks the start and names the limit', async () => {
+  const { backend } = await renderSheet();
+  typeGoal('あ'.repeat(61));
+
+  await pressStart();
+
+  expect(screen.getByText('Use 60 characters or fewer.')).toBeOnTheScreen();
+  expect(backend.handlers.startFocus).not.toHaveBeenCalled();
+});
+
+test('a failed start is explained in the open sheet', async () => {
+  refuseCallable(await renderSheet(), 'startFocus', 'network');
+
+  await pressStart();
+
+  expect(getSheet().getByText(/Can’t reach Engawa/)).toBeOnTheScreen();
+});
+
+test('another person’s session closes the sheet and keeps the typed goal', async () => {
+  const { backend } = await renderSheet();
+  typeGoal('Ink page 12');
+
+  await applyChange(() =>
+    backend.updateSpace('room', { focus: buildFocusSession() }),
+  );
+
+  await expectSheetClosed();
+  expect(screen.getByText('Ink page 12')).toBeOnTheScreen();
+});
+
+test('a typed goal is still there after closing and reopening', async () => {
+  await renderSheet();
+  typeGoal('Ink page 12');
+  await pressButton('Close');
+  await expectSheetClosed();
+
+  await openSheet();
+
+  expect(screen.getByLabelText('My goal')).toHaveDisplayValue('Ink page 12');
+});
+
+test('Android back closes the sheet and stays on the call screen', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderSheet();
+  const [, handleBack] = addListener.mock.lastCall;
+
+  await applyChange(handleBack);
+
+  await expectSheetClosed();
+  expect(getButton('Mute')).toBeOnTheScreen();
+});

@@ -8,13 +8,13 @@ export function useClockFormat() {
   const device = useDevice();
   const language = usePreferences((state) => state.language);
   const timeZone = device.getTimeZone();
-  const hourCycle = device.uses24HourClock() ? 'h23' : 'h12';
+  const is24Hour = device.uses24HourClock();
 
   return useMemo(() => {
     const formatter = new Intl.DateTimeFormat(language, {
       hour: 'numeric',
       minute: '2-digit',
-      hourCycle,
+      ...(is24Hour !== null && { hourCycle: is24Hour ? 'h23' : 'h12' }),
       timeZone,
     });
     const formatTime = (timeMs: number) => formatter.format(timeMs);
@@ -24,5 +24,5 @@ export function useClockFormat() {
       formatShortTime: (timeMs: number) =>
         formatTime(timeMs).replace(DAY_PERIOD, ''),
     };
-  }, [hourCycle, language, timeZone]);
+  }, [is24Hour, language, timeZone]);
 }

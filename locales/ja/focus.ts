@@ -31,7 +31,8 @@ export const focus: Translation<typeof english> = {
   goal: {
     label: '目標',
     placeholder: '任意',
-    visibility: 'このスペースに入れる全員に表示されます。',
+    example: '例：序論の下書きをする',
+    visibility: 'スペースのメンバーに表示されます。',
     dialogTitle: '何に取り組みますか？',
   },
   notice: {

@@ -84,7 +84,8 @@ export interface Device {
   signInProviders: SignInProvider[];
   getLanguage(): Language;
   getTimeZone(): string;
-  uses24HourClock(): boolean;
+  /** Null leaves the choice to the language. */
+  uses24HourClock(): boolean | null;
   createId(): string;
   /** Resolves once playback has started, and rejects if it cannot. */
   playChime(chime: Chime): Promise<void>;

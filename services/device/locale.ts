@@ -14,6 +14,6 @@ export function getTimeZone(): string {
   return getCalendars()[0].timeZone ?? 'UTC';
 }
 
-export function uses24HourClock(): boolean {
-  return getCalendars()[0].uses24hourClock ?? true;
+export function uses24HourClock(): boolean | null {
+  return getCalendars()[0].uses24hourClock;
 }

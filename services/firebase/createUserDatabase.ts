@@ -55,6 +55,7 @@ export function createUserDatabase(
   const alertSettings = doc(firestore, 'notifyPrefs', userId);
   const deviceTokens = collection(firestore, 'deviceTokens');
   const spaces = collection(firestore, 'spaces');
+  let networkRestart = Promise.resolve();
 
   return {
     watchUser: (observer) => watchDocument(userReference, toUser, observer),
@@ -81,6 +82,8 @@ export function createUserDatabase(
       watchDocument(doc(focusRecords, sessionId), toFocusRecord, observer),
 
     async loadFocusRecords(range) {
+      // A server read fails at once while the network is disabled.
+      await Promise.allSettled([networkRestart]);
       const snapshot = await getDocsFromServer(
         query(focusRecords, ...toConstraints(range)),
       ).catch(throwAppError);
@@ -113,9 +116,11 @@ export function createUserDatabase(
       }),
     deleteDeviceToken: (token) => deleteDoc(doc(deviceTokens, token)),
 
-    async restartNetwork() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
+    restartNetwork() {
+      networkRestart = disableNetwork(firestore).then(() =>
+        enableNetwork(firestore),
+      );
+      return networkRestart;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { addFocusRecord } from '@/test/e2e/support/focus';
 import { backdateFocus, createRoom, expect, scene } from './support/fixtures';
 
@@ -50,9 +50,9 @@ scene(
     const hana = await createUser('Hana');
     const friends = await createFriends(hana, ['Kai', 'Emi', 'Taro', 'Nao']);
     const spaceId = await createRoom(hana, 'Thesis crew', friends);
-    for (const friend of friends) await friend.enterSpace(spaceId);
     await addWeekOfRecords(hana);
     const page = await enterSpace({ openApp, t }, hana, spaceId);
+    for (const friend of friends) await friend.enterSpace(spaceId);
     const goalField = page.getByLabel(t('focus.goal.label'));
     const endlessSwitch = page.getByRole('switch', {
       name: t('focus.untilStopped'),
@@ -76,6 +76,7 @@ scene(
     await expect(page.getByRole('timer')).toBeVisible();
     await backdateFocus(spaceId, 120 * MINUTE_MS);
     await page.getByRole('checkbox', { name: t('focus.goal.label') }).click();
+    await expect(getButton(page, t('focus.notice.stayMuted'))).toBeHidden();
     await capture(page, 'focus-summary');
   },
 );
@@ -86,8 +87,8 @@ scene(
     const hana = await createUser('Hana');
     const [friend] = await createFriends(hana, [LONGEST_NAME]);
     const spaceId = await createRoom(hana, LONGEST_ROOM_NAME, [friend]);
-    await friend.enterSpace(spaceId);
     const page = await enterSpace({ openApp, t }, hana, spaceId);
+    await friend.enterSpace(spaceId);
     const { sessionId } = await friend.call('startFocus', {
       spaceId,
       workMin: 90,
@@ -105,8 +106,8 @@ scene(
 
     await friend.call('stopFocus', { spaceId, sessionId });
     await expect(getButton(page, t('focus.notice.stayMuted'))).toBeVisible();
-    // The notice lasts 10 seconds, which is less than a capture takes.
-    await page.clock.setFixedTime(Date.now() + SECOND_MS);
+    // A capture can outlast the 10-second notice.
+    await page.clock.setFixedTime(Date.now());
     await capture(page, 'focus-summary-stopped-notice');
   },
 );
@@ -128,6 +129,7 @@ scene('focus alone', async ({ createUser, openApp, capture, t }) => {
     .getByRole('button', { name: t('space.controls.stopFocus') })
     .click();
   await expect(page.getByText(t('focus.summary.alone'))).toBeVisible();
+  await getButton(page, t('focus.notice.stayMuted')).click();
   await capture(page, 'focus-summary-alone');
 });
 

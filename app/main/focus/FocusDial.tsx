@@ -8,7 +8,7 @@ import { PHASE_ICONS } from './phaseIcons';
 import { PhaseRing } from './PhaseRing';
 import type { PhaseProps } from './useRemainingTime';
 
-const DIGIT_TO_DIAMETER_RATIO = 0.26;
+const DIGIT_TO_DIAMETER_RATIO = 0.25;
 const MIN_LARGE_DIAMETER = 220;
 const MIN_INNER_CAPTION_DIAMETER = 168;
 const MAX_INNER_FONT_SCALE = 1.2;

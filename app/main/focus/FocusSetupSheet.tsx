@@ -4,7 +4,7 @@ import { FocusSetupForm } from './setup/FocusSetupForm';
 import { SheetFrame } from './setup/SheetFrame';
 import { useGoalDraft } from './useGoalDraft';
 
-const CONTENT_HEIGHT = 680;
+const CONTENT_HEIGHT = 672;
 
 interface FocusSetupSheetProps {
   isOpen: boolean;

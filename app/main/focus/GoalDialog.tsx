@@ -37,7 +37,12 @@ export function GoalDialog({ isVisible, goal, onClose }: GoalDialogProps) {
         onConfirm={saveGoal}
         onCancel={discardGoal}
       >
-        <GoalField draft={draft} autoFocus onSubmitEditing={saveGoal} />
+        <GoalField
+          draft={draft}
+          placeholder={t('focus.goal.example')}
+          autoFocus
+          onSubmitEditing={saveGoal}
+        />
       </ConfirmPanel>
     </ModalFrame>
   );

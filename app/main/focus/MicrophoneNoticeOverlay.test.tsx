@@ -24,7 +24,7 @@ test('the notice counts down to the open microphone', async () => {
 
   await applyChange(undefined, 3 * SECOND_MS);
 
-  expect(screen.getByText('Mic opens in 7 s')).toBeOnTheScreen();
+  expect(screen.getByText('Mic opens in 7s')).toBeOnTheScreen();
 });
 
 test('"Stay muted" keeps the microphone closed in the break', async () => {
@@ -39,7 +39,7 @@ test('"Stay muted" keeps the microphone closed in the break', async () => {
 test('the notice before work has no button', async () => {
   await renderNotice(30);
 
-  expect(screen.getByText('Mic mutes in 10 s')).toBeOnTheScreen();
+  expect(screen.getByText('Mic mutes in 10s')).toBeOnTheScreen();
   expect(queryButton('Stay muted')).toBeNull();
 });
 

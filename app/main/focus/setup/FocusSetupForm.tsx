@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: 6,
+    paddingBottom: spacing.xs,
   },
   title: { flex: 1 },
   fields: {

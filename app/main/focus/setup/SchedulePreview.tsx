@@ -54,7 +54,9 @@ export function SchedulePreview({ settings }: { settings: FocusSettings }) {
             fontScale > 1.3,
           ).map((cycleIndex) => (
             <AppText key={cycleIndex} variant="caption" color="textSecondary">
-              {formatBoundary(cycleIndex)}
+              {cycles === null && cycleIndex === ENDLESS_CYCLE_COUNT
+                ? '…'
+                : formatBoundary(cycleIndex)}
             </AppText>
           ))}
         </View>

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+  ZoomIn,
+} from 'react-native-reanimated';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PhaseGradient } from '@/components/PhaseGradient';
@@ -8,9 +12,12 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { getScheduledEndMs } from '@/domain/focusPhase';
 import type { FocusRecord, FocusSession } from '@/domain/models';
 import { useClockFormat } from '@/hooks/useClockFormat';
-import { useProfile } from '@/hooks/useStores';
+import { useFocus, useProfile } from '@/hooks/useStores';
 import { radii, spacing } from '@/styles';
 import { useRecordText } from '../history/useRecordText';
+
+/** Keeps the medal clear of the microphone notice, which usually appears with the summary. */
+const NOTICE_CLEARANCE = 60;
 
 interface SummaryHeaderProps {
   session: FocusSession;
@@ -22,6 +29,10 @@ export function SummaryHeader({ session, record }: SummaryHeaderProps) {
   const { userId } = useProfile();
   const { formatShortTime } = useClockFormat();
   const { getTitle } = useRecordText();
+  const hasNotice = useFocus((state) => state.notice !== null);
+  const clearanceStyle = useAnimatedStyle(() => ({
+    paddingTop: withTiming(hasNotice ? NOTICE_CLEARANCE : 0),
+  }));
   const { startedAtMs, stoppedBy } = session;
   const endedAtMs = session.endedAtMs ?? startedAtMs;
   const scheduledEndMs = getScheduledEndMs(session);
@@ -42,7 +53,7 @@ export function SummaryHeader({ session, record }: SummaryHeaderProps) {
       : stopper && t('focus.summary.stoppedBy', { name: stopper.displayName });
 
   return (
-    <View style={styles.header}>
+    <Animated.View style={[styles.header, clearanceStyle]}>
       <Animated.View entering={ZoomIn}>
         <PhaseGradient style={styles.medal}>
           <ProgressRing size={64} strokeWidth={4} fraction={completedFraction}>
@@ -70,7 +81,7 @@ export function SummaryHeader({ session, record }: SummaryHeaderProps) {
           {attribution}
         </AppText>
       )}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusSetupSheet } from '@/app/main/focus/FocusSetupSheet';
 import { GoalDialog } from '@/app/main/focus/GoalDialog';
@@ -117,27 +117,38 @@ export function CallView({ space, participants, phase }: CallViewProps) {
 
   return (
     <>
-      <PhaseTheme phase={phase?.kind ?? null}>
-        <ScreenFrame>
-          <CallTitleBar space={space} participantCount={peers.length + 1} />
-          <ReconnectingBanner />
-          <ScreenScroll
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.stage}
-          >
-            <AudioBanners />
-            {space.focus && phase ? (
-              <FocusStage session={space.focus} phase={phase} {...stageProps} />
-            ) : (
-              <TileStage space={space} {...stageProps} />
-            )}
-          </ScreenScroll>
-          <CallControls
-            phaseKind={phase?.kind ?? null}
-            onStartFocus={() => setIsSetupOpen(true)}
-          />
-        </ScreenFrame>
-      </PhaseTheme>
+      {/* The sheet is not a native modal, so screen readers would still reach the call. */}
+      <View
+        accessibilityElementsHidden={isSetupOpen}
+        importantForAccessibility={isSetupOpen ? 'no-hide-descendants' : 'auto'}
+        style={styles.call}
+      >
+        <PhaseTheme phase={phase?.kind ?? null}>
+          <ScreenFrame>
+            <CallTitleBar space={space} participantCount={peers.length + 1} />
+            <ReconnectingBanner />
+            <ScreenScroll
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.stage}
+            >
+              <AudioBanners />
+              {space.focus && phase ? (
+                <FocusStage
+                  session={space.focus}
+                  phase={phase}
+                  {...stageProps}
+                />
+              ) : (
+                <TileStage space={space} {...stageProps} />
+              )}
+            </ScreenScroll>
+            <CallControls
+              phaseKind={phase?.kind ?? null}
+              onStartFocus={() => setIsSetupOpen(true)}
+            />
+          </ScreenFrame>
+        </PhaseTheme>
+      </View>
       <FocusSetupSheet
         isOpen={isSetupOpen}
         currentGoal={self.goal}
@@ -154,6 +165,7 @@ export function CallView({ space, participants, phase }: CallViewProps) {
 }
 
 const styles = StyleSheet.create({
+  call: { flex: 1 },
   titleAction: { marginEnd: -spacing.xs },
   stage: {
     gap: spacing.sm,

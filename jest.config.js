@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const SOURCE_CONFIG = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
@@ -16,6 +18,10 @@ function createAppProject(displayName, platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch: [testMatch],
     testPathIgnorePatterns: ['/node_modules/', ...NODE_TEST_DIRECTORIES],
+    // The bottom sheet's worklets need the Babel plugin, as they get it from Metro.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@gorhom|'),
+    ),
     resolver: '<rootDir>/test/setup/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.js'],

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
@@ -36,26 +35,21 @@ export function MainNavigator() {
       onReady={() => setIsReady(true)}
     >
       <ModalOverlayContext value={MICROPHONE_NOTICE}>
-        <BottomSheetModalProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Space" component={SpaceScreen} />
-            <Stack.Screen name="FriendSpaces" component={FriendSpacesScreen} />
-            <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
-            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-            <Stack.Screen name="FriendAlerts" component={FriendAlertsScreen} />
-            <Stack.Screen name="Language" component={LanguageScreen} />
-            <Stack.Screen name="FocusSignal" component={FocusSignalScreen} />
-            <Stack.Screen name="FocusHistory" component={FocusHistoryScreen} />
-            <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
-              <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
-              <Stack.Screen
-                name="FocusSummary"
-                component={FocusSummaryScreen}
-              />
-            </Stack.Group>
-          </Stack.Navigator>
-        </BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Space" component={SpaceScreen} />
+          <Stack.Screen name="FriendSpaces" component={FriendSpacesScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="FriendAlerts" component={FriendAlertsScreen} />
+          <Stack.Screen name="Language" component={LanguageScreen} />
+          <Stack.Screen name="FocusSignal" component={FocusSignalScreen} />
+          <Stack.Screen name="FocusHistory" component={FocusHistoryScreen} />
+          <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
+            <Stack.Screen name="RoomEditor" component={RoomEditorScreen} />
+            <Stack.Screen name="FocusSummary" component={FocusSummaryScreen} />
+          </Stack.Group>
+        </Stack.Navigator>
       </ModalOverlayContext>
       {MICROPHONE_NOTICE}
       {isReady && <NavigationEffects navigation={navigation} />}

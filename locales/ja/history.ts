@@ -11,7 +11,7 @@ export const history: Translation<typeof english> = {
   hours: '{{hours}}時間',
   hoursAndMinutes: '{{hours}}時間{{minutes}}分',
   timeRange: '{{start}}〜{{end}}',
-  timeWithNames: '{{timeRange}} · {{names}}と',
+  timeWithNames: '{{timeRange}} · {{names}}と一緒',
   nameSeparator: '、',
   namesAndLast: '{{names}}、{{last}}',
   namesAndOthers: '{{names}}、ほか{{total}}人',

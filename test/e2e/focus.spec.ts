@@ -222,6 +222,15 @@ test('background notifications are scheduled, then cancelled on return and on st
   await pollDevice(page, 'scheduledNotifications').toEqual([]);
 });
 
+test('Start is on screen on a 320×568 phone', async ({ room }) => {
+  const viewport = { width: 320, height: 568 };
+  const page = await room.enterInApp(room.hana, { viewport });
+
+  await getButton(page, 'Start focus').click();
+
+  await expect(getSheetStart(page)).toBeInViewport({ ratio: 1 });
+});
+
 test('history loads older pages on scrolling', async ({
   createUser,
   openApp,

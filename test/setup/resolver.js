@@ -10,6 +10,10 @@ module.exports = function resolveModule(request, options) {
     const conditions = ['node', 'require', 'default'];
     return options.defaultResolver(request, { ...options, conditions });
   }
+  // Metro bundles this source through the package's `react-native` field.
+  if (request === '@gorhom/bottom-sheet') {
+    return resolveWorklets(`${request}/src`, options);
+  }
   return request.startsWith('react-native/')
     ? resolveReactNative(request, options)
     : resolveWorklets(request, options);

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppError } from '@/domain/errors';
+import { openTab, pressButton } from '@/test/fakes/interactions';
 import { buildFocusRecord } from '@/test/fakes/models';
 import { applyChange, renderApp } from '@/test/fakes/renderApp';
-import { pressButton } from '@/test/fakes/renderSpace';
 import { installFakeTimers } from '@/test/setup/fakeTimers';
 
 installFakeTimers();
@@ -15,7 +15,7 @@ const MIDNIGHT_RECORD = buildFocusRecord({
 async function renderHistory(loadRecords, options) {
   const app = await renderApp(options);
   app.backend.database.loadFocusRecords.mockImplementation(loadRecords);
-  await applyChange(() => fireEvent.press(screen.getByText('Settings')));
+  await openTab('Settings');
   await pressButton('Focus history');
   return app;
 }
@@ -53,7 +53,7 @@ test('a failed load can be retried', async () => {
 
 test('offline, the history loads when the network returns', async () => {
   const { device } = await renderHistory(async () => [MIDNIGHT_RECORD], {
-    isOnline: false,
+    device: { isOnline: false },
   });
   expect(screen.getByText(/when you’re back online/)).toBeOnTheScreen();
 

@@ -1,28 +1,29 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { SECOND_MS } from '@/domain/time';
+import {
+  enterText,
+  getButton,
+  pressButton,
+  pressControl,
+} from '@/test/fakes/interactions';
 import { buildFocusSession } from '@/test/fakes/models';
 import { applyChange } from '@/test/fakes/renderApp';
-import { getButton, pressButton, renderCall } from '@/test/fakes/renderSpace';
+import { renderCall } from '@/test/fakes/renderSpace';
 import { refuseCallable } from '@/test/fakes/startCall';
-import { installFakeTimers } from '@/test/setup/fakeTimers';
+import { installFakeTimers, silenceWarnings } from '@/test/setup/fakeTimers';
 
 installFakeTimers();
+// The sheet warns that its scroll view has no native handle under Jest.
+silenceWarnings();
 beforeEach(() => jest.setSystemTime(Date.parse('2027-01-11T13:00+09:00')));
 
 const getSheet = () => within(screen.getByLabelText('Focus together'));
 const getStepper = (name) => screen.getByRole('adjustable', { name });
-const typeGoal = (text) =>
-  fireEvent.changeText(screen.getByLabelText('My goal'), text);
-
-async function openSheet() {
-  await pressButton('Start focus');
-  await applyChange(undefined, SECOND_MS);
-}
 
 async function renderSheet() {
   const app = await renderCall();
-  await openSheet();
+  await pressButton('Start focus');
   return app;
 }
 
@@ -31,15 +32,14 @@ function pressStart() {
   return applyChange(() => fireEvent.press(button));
 }
 
-async function expectSheetClosed() {
-  await applyChange(undefined, SECOND_MS);
+function expectSheetClosed() {
   expect(screen.queryByLabelText('Focus together')).toBeNull();
 }
 
 test('a preset moves the end time', async () => {
   await renderSheet();
 
-  fireEvent.press(screen.getByRole('radio', { name: /Deep/ }));
+  await pressControl('radio', /Deep/);
 
   expect(screen.getByText('Ends at 5:00')).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ test('the end time follows the 24-hour setting', async () => {
   const { device } = await renderCall();
   device.uses24HourClock = () => true;
 
-  await openSheet();
+  await pressButton('Start focus');
 
   expect(screen.getByText('Ends at 15:00')).toBeOnTheScreen();
 });
@@ -57,7 +57,7 @@ test('Start sends the chosen settings', async () => {
   const { backend } = await renderSheet();
   await pressButton('Increase Work');
   await pressButton('Decrease Break');
-  fireEvent.press(screen.getByRole('switch', { name: 'Until stopped' }));
+  await pressControl('switch', 'Until stopped');
 
   await pressStart();
 
@@ -102,8 +102,8 @@ test('switching "Until stopped" off restores the cycle count', async () => {
   await renderSheet();
   await pressButton('Increase Cycles');
 
-  fireEvent.press(screen.getByRole('switch', { name: 'Until stopped' }));
-  fireEvent.press(screen.getByRole('switch', { name: 'Until stopped' }));
+  await pressControl('switch', 'Until stopped');
+  await pressControl('switch', 'Until stopped');
 
   expect(getStepper('Cycles')).toHaveAccessibilityValue({ now: 5 });
 });
@@ -115,7 +115,7 @@ test('the sheet opens with the last-used settings', async () => {
     preferences.getState().updatePreferences({ lastFocusSettings }),
   );
 
-  await openSheet();
+  await pressButton('Start focus');
 
   expect(screen.getByText('80 min work · 16 min break')).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('the sheet opens with the last-used settings', async () => {
 test('Start does not wait for the goal to be written', async () => {
   const { backend } = await renderSheet();
   backend.database.updatePresence.mockReturnValue(new Promise(() => {}));
-  typeGoal('Ink page 12');
+  await enterText('My goal', 'Ink page 12');
 
   await pressStart();
 
@@ -132,7 +132,7 @@ test('Start does not wait for the goal to be written', async () => {
 
 test('a goal that is too long blocks the start and names the limit', async () => {
   const { backend } = await renderSheet();
-  typeGoal('あ'.repeat(61));
+  await enterText('My goal', 'あ'.repeat(61));
 
   await pressStart();
 
@@ -150,23 +150,23 @@ test('a failed start is explained in the open sheet', async () => {
 
 test('another person’s session closes the sheet and keeps the typed goal', async () => {
   const { backend } = await renderSheet();
-  typeGoal('Ink page 12');
+  await enterText('My goal', 'Ink page 12');
 
   await applyChange(() =>
     backend.updateSpace('room', { focus: buildFocusSession() }),
   );
 
-  await expectSheetClosed();
+  expectSheetClosed();
   expect(screen.getByText('Ink page 12')).toBeOnTheScreen();
 });
 
 test('a typed goal is still there after closing and reopening', async () => {
   await renderSheet();
-  typeGoal('Ink page 12');
+  await enterText('My goal', 'Ink page 12');
   await pressButton('Close');
-  await expectSheetClosed();
+  expectSheetClosed();
 
-  await openSheet();
+  await pressButton('Start focus');
 
   expect(screen.getByLabelText('My goal')).toHaveDisplayValue('Ink page 12');
 });
@@ -178,6 +178,6 @@ test('Android back closes the sheet and stays on the call screen', async () => {
 
   await applyChange(handleBack);
 
-  await expectSheetClosed();
+  expectSheetClosed();
   expect(getButton('Mute')).toBeOnTheScreen();
 });

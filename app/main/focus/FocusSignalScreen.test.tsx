@@ -1,6 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { applyChange, renderApp } from '@/test/fakes/renderApp';
-import { getButton, pressButton } from '@/test/fakes/renderSpace';
+import { screen } from '@testing-library/react-native';
+import {
+  getButton,
+  openTab,
+  pressButton,
+  pressControl,
+} from '@/test/fakes/interactions';
+import { renderApp } from '@/test/fakes/renderApp';
 import { installFakeTimers, silenceWarnings } from '@/test/setup/fakeTimers';
 
 installFakeTimers();
@@ -8,9 +13,9 @@ silenceWarnings();
 
 async function renderWithOption(name) {
   const app = await renderApp();
-  await applyChange(() => fireEvent.press(screen.getByText('Settings')));
+  await openTab('Settings');
   await pressButton(/Focus sounds/);
-  fireEvent.press(screen.getByRole('radio', { name }));
+  await pressControl('radio', name);
   return app;
 }
 

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/domain/time';
+import { pressButton } from '@/test/fakes/interactions';
 import {
   buildFocusRecord,
   buildFocusSession,
   buildPerson,
 } from '@/test/fakes/models';
 import { applyChange } from '@/test/fakes/renderApp';
-import { pressButton, queryButton, renderCall } from '@/test/fakes/renderSpace';
+import { renderCall } from '@/test/fakes/renderSpace';
 import { refuseCallable } from '@/test/fakes/startCall';
 import { installFakeTimers } from '@/test/setup/fakeTimers';
 
@@ -104,7 +105,7 @@ test('"Again" is not offered after the call has ended', async () => {
   await applyChange(() => call.getState().leave());
 
   expect(screen.getByText('Focus complete')).toBeOnTheScreen();
-  expect(queryButton('Again')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Again' })).toBeNull();
 });
 
 test('a new session closes the summary', async () => {

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { enterText, pressButton } from '@/test/fakes/interactions';
 import { buildFocusSession, USER } from '@/test/fakes/models';
 import { applyChange } from '@/test/fakes/renderApp';
-import { pressButton, renderCall } from '@/test/fakes/renderSpace';
+import { renderCall } from '@/test/fakes/renderSpace';
 import { installFakeTimers } from '@/test/setup/fakeTimers';
 
 installFakeTimers();
@@ -19,7 +20,7 @@ async function renderDialog() {
 }
 
 async function saveGoal(text) {
-  fireEvent.changeText(getField(), text);
+  await enterText('My goal', text);
   await pressButton('Save');
 }
 
@@ -44,7 +45,7 @@ test('saving an unchanged goal keeps its tick', async () => {
 
 test('Cancel discards the typed text', async () => {
   await renderDialog();
-  fireEvent.changeText(getField(), 'Ink page 12');
+  await enterText('My goal', 'Ink page 12');
 
   await pressButton('Cancel');
   await pressButton(/Add a goal/);

@@ -1,13 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { getButton, pressButton } from '@/test/fakes/interactions';
 import { buildFocusSession } from '@/test/fakes/models';
 import { applyChange } from '@/test/fakes/renderApp';
-import {
-  getButton,
-  pressButton,
-  queryButton,
-  renderCall,
-} from '@/test/fakes/renderSpace';
+import { renderCall } from '@/test/fakes/renderSpace';
 import { installFakeTimers } from '@/test/setup/fakeTimers';
 
 installFakeTimers();
@@ -40,7 +36,7 @@ test('the notice before work has no button', async () => {
   await renderNotice(30);
 
   expect(screen.getByText('Mic mutes in 10s')).toBeOnTheScreen();
-  expect(queryButton('Stay muted')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Stay muted' })).toBeNull();
 });
 
 test('the notice is also inside an open dialog', async () => {

@@ -31,7 +31,12 @@ function NoticeCountdown({ kind, atMs }: MicrophoneNotice) {
           color="primary"
         />
       </ProgressRing>
-      <AppText weight="semibold" style={styles.text}>
+      <AppText
+        variant="subhead"
+        maxFontSizeMultiplier={1.5}
+        weight="semibold"
+        style={styles.text}
+      >
         {t(`focus.notice.${kind}`, { seconds: remainingMs / SECOND_MS })}
       </AppText>
     </View>
@@ -96,5 +101,5 @@ const styles = StyleSheet.create({
   },
   countdown: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1, fontVariant: ['tabular-nums'] },
-  button: { maxWidth: '45%' },
+  button: { maxWidth: '50%' },
 });

@@ -20,7 +20,7 @@ export const PHONE_CSS = `
  * `maxFontSizeMultiplier`, so capped text grows here but not on a phone.
  */
 export const LARGE_TEXT_CSS = `
-  ${TEXT_SELECTOR}:not(input, textarea, [aria-hidden=true] *, [role=tablist] *) { zoom: 2; }
+  ${TEXT_SELECTOR}:not(input, textarea, [aria-hidden=true] *, [role=tablist] *, [role=timer]) { zoom: 2; }
   input, textarea { font-size: 32px !important; }`;
 
 export const LARGE_PHONE = {

@@ -54,12 +54,7 @@ export function HistoryRow({ record, timeRange, duration }: HistoryRowProps) {
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  header: { flexDirection: 'row', gap: spacing.md },
   goal: { flexDirection: 'row', gap: 6, marginTop: spacing.xs },
-  text: { flexShrink: 1 },
+  text: { flex: 1 },
 });

@@ -1,15 +1,17 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
 } from '@gorhom/bottom-sheet';
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { radii, spacing, useTheme } from '@/styles';
+
+const EXIT_DURATION_MS = 150;
 
 // The library's own backdrop, background and handle are screen reader
 // elements with English labels. The content has a Close button instead.
@@ -52,13 +54,15 @@ interface SheetFrameProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open while mounted. Going back closes it, not its screen. */
+/**
+ * A bottom sheet that is open while mounted. Its parent must fill the screen.
+ * Going back closes the sheet, not the screen.
+ */
 export function SheetFrame({
   contentHeight,
   onClose,
   children,
 }: SheetFrameProps) {
-  const sheet = useRef<BottomSheetModal>(null);
   const navigation = useMainNavigation();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
@@ -68,34 +72,34 @@ export function SheetFrame({
     contentHeight * Math.max(1, fontScale) + insets.bottom,
   );
 
-  useEffect(() => sheet.current?.present(), []);
-  useEffect(
-    () => navigation.addListener('blur', onClose),
-    [navigation, onClose],
-  );
   usePreventRemove(true, ({ data }) => {
     onClose();
     if (data.action.type !== 'GO_BACK') navigation.dispatch(data.action);
   });
 
   return (
-    <BottomSheetModal
-      ref={sheet}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      snapPoints={[sheetHeight]}
-      topInset={topInset}
-      enableDynamicSizing={false}
-      enableBlurKeyboardOnGesture
-      keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      onDismiss={onClose}
+    <Animated.View
+      exiting={FadeOut.duration(EXIT_DURATION_MS)}
+      style={StyleSheet.absoluteFill}
     >
-      {children}
-    </BottomSheetModal>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        snapPoints={[sheetHeight]}
+        topInset={topInset}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={onClose}
+      >
+        {children}
+      </BottomSheet>
+    </Animated.View>
   );
 }
 

@@ -28,6 +28,11 @@ export function SchedulePreview({ settings }: { settings: FocusSettings }) {
   const { fontScale } = useWindowDimensions();
   const nowMs = useServerTime(0, MINUTE_MS);
   const { workMin, breakMin, cycles } = settings;
+  const isEndless = cycles === null;
+  const boundaries = getLabelledBoundaries(
+    cycles ?? ENDLESS_CYCLE_COUNT,
+    fontScale > 1.3,
+  );
   const formatBoundary = (cycleIndex: number) =>
     formatShortTime(nowMs + cycleIndex * getCycleDurationMs(settings));
 
@@ -36,7 +41,7 @@ export function SchedulePreview({ settings }: { settings: FocusSettings }) {
       <PhaseGradient style={styles.card}>
         <View style={styles.row}>
           <AppText variant="heading">
-            {cycles === null
+            {isEndless
               ? t('focus.setup.noEndTime')
               : t('focus.next.finish', { time: formatBoundary(cycles) })}
           </AppText>
@@ -48,17 +53,19 @@ export function SchedulePreview({ settings }: { settings: FocusSettings }) {
           </AppText>
         </View>
         <CycleTimeline settings={settings} />
-        <View aria-hidden style={styles.row}>
-          {getLabelledBoundaries(
-            cycles ?? ENDLESS_CYCLE_COUNT,
-            fontScale > 1.3,
-          ).map((cycleIndex) => (
-            <AppText key={cycleIndex} variant="caption" color="textSecondary">
-              {cycles === null && cycleIndex === ENDLESS_CYCLE_COUNT
-                ? '…'
-                : formatBoundary(cycleIndex)}
-            </AppText>
-          ))}
+        <View aria-hidden style={[styles.row, isEndless && styles.endlessRow]}>
+          {(isEndless ? boundaries.slice(0, -1) : boundaries).map(
+            (cycleIndex) => (
+              <AppText
+                key={cycleIndex}
+                variant="caption"
+                color="textSecondary"
+                style={isEndless && styles.endlessLabel}
+              >
+                {formatBoundary(cycleIndex)}
+              </AppText>
+            ),
+          )}
         </View>
       </PhaseGradient>
     </PhaseTheme>
@@ -79,4 +86,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  // Leaves out the width of the timeline's infinity icon.
+  endlessRow: { paddingEnd: 22 },
+  endlessLabel: { flex: 1 },
 });

@@ -65,12 +65,8 @@ export function SheetFrame({
 }: SheetFrameProps) {
   const navigation = useMainNavigation();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
-  const topInset = insets.top + spacing.sm;
-  const sheetHeight = Math.min(
-    height - topInset,
-    contentHeight * Math.max(1, fontScale) + insets.bottom,
-  );
+  const { fontScale } = useWindowDimensions();
+  const sheetHeight = contentHeight * Math.max(1, fontScale) + insets.bottom;
 
   usePreventRemove(true, ({ data }) => {
     onClose();
@@ -87,7 +83,7 @@ export function SheetFrame({
         accessibilityRole={null}
         accessibilityLabel={null}
         snapPoints={[sheetHeight]}
-        topInset={topInset}
+        topInset={insets.top + spacing.sm}
         enableDynamicSizing={false}
         enablePanDownToClose
         enableBlurKeyboardOnGesture

@@ -24,7 +24,12 @@ export interface ClockState {
 
 export type ClockStore = ReturnType<typeof createClockStore>;
 
-export function createClockStore({ backend, device, lifetime }: UserContext) {
+interface ClockContext extends Pick<UserContext, 'lifetime'> {
+  backend: Pick<UserContext['backend'], 'call'>;
+  device: Pick<UserContext['device'], 'isOnline' | 'isForeground'>;
+}
+
+export function createClockStore({ backend, device, lifetime }: ClockContext) {
   const store = createStore<ClockState>((set, get) => ({
     sample: null,
     getNowMs: () => Date.now() + (get().sample?.offsetMs ?? 0),

@@ -33,6 +33,8 @@ export interface DeviceControls {
 
   /** The app is in the foreground until this is called; tab visibility has no effect. */
   setForeground(isForeground: boolean): void;
+  /** Changes `isOnline` without the browser's events, which the Firestore SDK lacks on a phone. */
+  setOnline(isOnline: boolean): void;
   openLink(url: string): void;
   /** Taps `presentedNotifications[index]`, which also brings the app to the foreground. */
   tapNotification(index: number): void;

@@ -48,6 +48,7 @@ export function createBrowserDevice(auth: Auth): Device {
     promptResult: 'granted',
     providerEmail: options.providerEmail,
     setForeground: isForeground.setValue,
+    setOnline: isOnline.setValue,
     openLink: linkEmitter.emit,
     tapNotification(index) {
       const [notification] = controls.presentedNotifications.splice(index, 1);

@@ -4,13 +4,23 @@ import { context } from 'esbuild';
 import { dependencies, main } from '@/functions/package.json';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
-/** Bundles the dev functions entry as a package in `outputDirectory`. */
+export interface BuildOptions {
+  /** Whether the functions are rebuilt when their source changes. */
+  isWatching: boolean;
+  /** Replaces `dev/functions/index.ts`. */
+  functionsEntryPath?: string;
+}
+
+/** Bundles the functions entry as a package in `outputDirectory`. */
 export async function buildFunctions(
   outputDirectory: string,
-  { isWatching }: { isWatching: boolean },
+  {
+    isWatching,
+    functionsEntryPath = path.join(DEV_DIRECTORY, 'functions/index.ts'),
+  }: BuildOptions,
 ): Promise<void> {
   const build = await context({
-    entryPoints: [path.join(DEV_DIRECTORY, 'functions/index.ts')],
+    entryPoints: [functionsEntryPath],
     outfile: path.join(outputDirectory, main),
     bundle: true,
     platform: 'node',

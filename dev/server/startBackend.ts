@@ -20,8 +20,8 @@ interface BackendOptions extends Omit<EmulatorOptions, 'ports'> {
  */
 export async function startBackend({
   host,
-  isWatching,
   onMail,
+  ...buildOptions
 }: BackendOptions): Promise<Express> {
   const ports = getPorts();
   assertEmulatorPrerequisites();
@@ -40,7 +40,7 @@ export async function startBackend({
   });
   await once(controlServer.listen(ports.control, host), 'listening');
 
-  await startEmulators({ host, ports, isWatching });
+  await startEmulators({ host, ports, ...buildOptions });
   Object.assign(process.env, getEmulatorEnvironment());
   return controlServer;
 }

@@ -4,19 +4,17 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 import { LOOPBACK_HOST, PROJECT_ID, type Ports } from '@/dev/ports';
-import { buildFunctions } from './buildFunctions';
+import { buildFunctions, type BuildOptions } from './buildFunctions';
 import { exitWithError, logError, startProcess } from './lifecycle';
 import { getOutputDirectory, ROOT_DIRECTORY } from './paths';
 
 const READY_PATTERN = /All emulators ready/;
 const ERROR_PATTERN = /^(⬢ +(functions|firestore)|Error:)|"severity":"ERROR"/;
 
-export interface EmulatorOptions {
+export interface EmulatorOptions extends BuildOptions {
   /** The address that Auth, Firestore and Functions listen on. */
   host: string;
   ports: Ports;
-  /** Whether the functions are rebuilt when their source changes. */
-  isWatching: boolean;
 }
 
 function createFirebaseConfig({ host, ports }: EmulatorOptions) {

@@ -4,7 +4,7 @@ import { getChromiumPath } from '@/dev/server/prerequisites';
 export const APP_ORIGIN = `http://${LOOPBACK_HOST}:${getPorts().app}`;
 
 /** Returns Chromium's launch options: a fake microphone, and no host but loopback. */
-export function getLaunchOptions(extraArguments = []) {
+export function getLaunchOptions(extraArguments: string[] = []) {
   return {
     executablePath: getChromiumPath(),
     args: [

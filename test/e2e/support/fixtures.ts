@@ -1,4 +1,4 @@
-import { test as base, type Page } from '@playwright/test';
+import { test as base, type Browser, type Page } from '@playwright/test';
 import {
   addFriends,
   createHeadlessAccount,
@@ -6,7 +6,7 @@ import {
   type HeadlessAccount,
   type HeadlessUser,
 } from '@/dev/server/headlessUser';
-import { openAppPage } from './openAppPage';
+import { openAppPage, type AppPageOptions } from './openAppPage';
 
 export { expect } from '@playwright/test';
 export { getAdmin } from '@/dev/server/admin';
@@ -25,14 +25,23 @@ interface Fixtures {
     displayNames: string[],
   ): Promise<HeadlessUser[]>;
   /** Opens the app in its own browser context; `options.browser` replaces the default browser. */
-  openApp(user?: HeadlessAccount | null, options?: object): Promise<Page>;
+  openApp(
+    user?: HeadlessAccount | null,
+    options?: AppPageOptions & { browser?: Browser },
+  ): Promise<Page>;
 }
 
 /** Returns a fixture that provides `createClient` and disposes of each client after the test. */
-function createClientFixture(createClient) {
+function createClientFixture<
+  Parameters extends unknown[],
+  Client extends HeadlessAccount,
+>(createClient: (...parameters: Parameters) => Promise<Client>) {
   // Playwright requires a destructuring pattern as the first parameter.
-  return async ({ baseURL: _baseUrl }, provide) => {
-    const clients = [];
+  return async (
+    { baseURL: _baseUrl }: { baseURL?: string },
+    provide: (fixture: typeof createClient) => Promise<void>,
+  ) => {
+    const clients: Client[] = [];
     await provide(async (...parameters) => {
       const client = await createClient(...parameters);
       clients.push(client);
@@ -57,7 +66,7 @@ export const test = base.extend<Fixtures>({
   },
 
   openApp: async ({ browser: defaultBrowser }, provide) => {
-    const pages = [];
+    const pages: Page[] = [];
     await provide(
       async (user = null, { browser = defaultBrowser, ...options } = {}) => {
         const page = await openAppPage(browser, user, options);

@@ -1,3 +1,26 @@
+interface StatsByType {
+  'candidate-pair': Required<RTCIceCandidatePairStats>;
+  'outbound-rtp': Required<RTCOutboundRtpStreamStats>;
+  transport: Required<RTCTransportStats>;
+}
+export type StatsType = keyof StatsByType;
+
+interface AudioProbe {
+  getFirstHeardAtMs(toneHz: number): number | undefined;
+  resetFirstHeardTimes(): void;
+  /** Resolves to the tones that are played during the next `durationMs`. */
+  recordTones(durationMs: number): Promise<number[]>;
+  getCaptureStates(): MediaStreamTrackState[];
+  /** Resolves to the statistics of type `type` of every open connection. */
+  getStats<Type extends StatsType>(type: Type): Promise<StatsByType[Type][]>;
+}
+
+declare global {
+  interface Window {
+    audioProbe: AudioProbe;
+  }
+}
+
 /**
  * Runs inside the engine page and defines `window.audioProbe`. It observes the
  * browser's own objects, so the engine has no test hook. It must stay
@@ -9,29 +32,29 @@ export function installAudioProbe() {
   const AUDIBLE_DB = -60;
   const TONE_STEP_HZ = 100;
 
-  const connections = [];
-  const capturedTracks = [];
-  const analysers = new WeakMap();
-  let firstHeardAtMs = {};
-  const lastHeardAtMs = {};
+  const connections: RTCPeerConnection[] = [];
+  const capturedTracks: MediaStreamTrack[] = [];
+  const analysers = new WeakMap<MediaStream, AnalyserNode>();
+  let firstHeardAtMs: Record<number, number> = {};
+  const lastHeardAtMs: Record<number, number> = {};
   const context = new AudioContext();
 
   // Keeps all test traffic on the loopback interface.
-  const isRemoteCandidate = (line) =>
+  const isRemoteCandidate = (line = '') =>
     line.includes('candidate:') && !line.includes(' 127.0.0.1 ');
 
   window.RTCPeerConnection = class extends RTCPeerConnection {
-    constructor(configuration) {
+    constructor(configuration?: RTCConfiguration) {
       super(configuration);
       connections.push(this);
     }
-    setRemoteDescription({ type, sdp }) {
+    setRemoteDescription({ type, sdp = '' }: RTCSessionDescriptionInit) {
       const lines = sdp
         .split('\r\n')
         .filter((line) => !isRemoteCandidate(line));
       return super.setRemoteDescription({ type, sdp: lines.join('\r\n') });
     }
-    async addIceCandidate(init) {
+    async addIceCandidate(init: RTCIceCandidateInit) {
       if (!isRemoteCandidate(init.candidate)) await super.addIceCandidate(init);
     }
   };
@@ -44,18 +67,18 @@ export function installAudioProbe() {
     return stream;
   };
 
-  function getAnalyser(stream) {
+  function getAnalyser(stream: MediaStream) {
     if (!analysers.has(stream)) {
       const analyser = new AnalyserNode(context, { smoothingTimeConstant: 0 });
       context.createMediaStreamSource(stream).connect(analyser);
       analysers.set(stream, analyser);
     }
-    return analysers.get(stream);
+    return analysers.get(stream)!;
   }
 
-  function samplePlayer(player) {
+  function samplePlayer(player: HTMLAudioElement) {
     if (player.paused || player.muted) return;
-    const analyser = getAnalyser(player.srcObject);
+    const analyser = getAnalyser(player.srcObject as MediaStream);
     const spectrumDb = new Float32Array(analyser.frequencyBinCount);
     analyser.getFloatFrequencyData(spectrumDb);
     const peakDb = Math.max(...spectrumDb);
@@ -75,16 +98,14 @@ export function installAudioProbe() {
   window.audioProbe = {
     getFirstHeardAtMs: (toneHz) => firstHeardAtMs[toneHz],
     resetFirstHeardTimes: () => void (firstHeardAtMs = {}),
-    /** Resolves to the tones that are played during the next `durationMs`. */
     async recordTones(durationMs) {
       const startMs = Date.now();
       await new Promise((resolve) => setTimeout(resolve, durationMs));
       return Object.keys(lastHeardAtMs)
         .map(Number)
-        .filter((toneHz) => lastHeardAtMs[toneHz] >= startMs);
+        .filter((toneHz) => lastHeardAtMs[toneHz]! >= startMs);
     },
     getCaptureStates: () => capturedTracks.map((track) => track.readyState),
-    /** Resolves to the statistics of type `type` of every open connection. */
     async getStats(type) {
       const reports = await Promise.all(
         connections

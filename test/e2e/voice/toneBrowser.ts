@@ -4,13 +4,13 @@ import { chromium } from '@playwright/test';
 import { encodeWav } from '@/scripts/encodeWav';
 import { getLaunchOptions } from '../support/browser';
 
-const SAMPLE_RATE_HZ = 48_000;
+export const SAMPLE_RATE_HZ = 48_000;
 const AMPLITUDE = 0.4;
 /** Noise suppression attenuates a steady tone, so it pulses at the rate of syllables. */
 const PULSE_RATE_HZ = 4;
 
 /** Returns one second of a tone, which Chromium loops. */
-function synthesizeTone(toneHz) {
+function synthesizeTone(toneHz: number) {
   return Array.from({ length: SAMPLE_RATE_HZ }, (_, index) => {
     const seconds = index / SAMPLE_RATE_HZ;
     const envelope = Math.sin(Math.PI * PULSE_RATE_HZ * seconds) ** 2;
@@ -18,11 +18,15 @@ function synthesizeTone(toneHz) {
   });
 }
 
-/** Launches a Chromium whose microphone plays `toneHz`, a multiple of 100. */
-export async function launchToneBrowser(toneHz, outputDirectory) {
+/** Launches a Chromium whose microphone plays `toneHz`, a multiple of 100, or else `samples`. */
+export async function launchToneBrowser(
+  toneHz: number,
+  outputDirectory: string,
+  samples = synthesizeTone(toneHz),
+) {
   const wavPath = path.join(outputDirectory, `tone-${toneHz}.wav`);
   await mkdir(outputDirectory, { recursive: true });
-  await writeFile(wavPath, encodeWav(synthesizeTone(toneHz), SAMPLE_RATE_HZ));
+  await writeFile(wavPath, encodeWav(samples, SAMPLE_RATE_HZ));
   return chromium.launch(
     getLaunchOptions([
       `--use-file-for-fake-audio-capture=${wavPath}`,

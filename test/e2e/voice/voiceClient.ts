@@ -1,5 +1,5 @@
-import { expect } from '@playwright/test';
-import { installAudioProbe } from './audioProbe';
+import { expect, type Page } from '@playwright/test';
+import { installAudioProbe, type StatsType } from './audioProbe';
 
 const RECORDING_DURATION_MS = 1000;
 /** IPv4 and UDP headers, which WebRTC statistics omit. */
@@ -7,18 +7,25 @@ const PACKET_OVERHEAD_BYTES = 28;
 /** A STUN consent request or response with its headers, rounded up. */
 const STUN_PACKET_BYTES = 128;
 
-const sumValues = (items, getValue) =>
+const sumValues = <Item>(items: Item[], getValue: (item: Item) => number) =>
   items.reduce((total, item) => total + getValue(item), 0);
+
+export type VoiceClient = Awaited<ReturnType<typeof createVoiceClient>>;
+type Speaker = { toneHz: number };
 
 /**
  * Wraps an app `page` that was opened with `voice=real` and whose microphone
  * plays `toneHz`. Call it before the page enters a space.
  */
-export async function createVoiceClient(page, toneHz) {
-  const getEngine = () => page.frame('voice-engine');
-  const getStats = (type) =>
-    getEngine().evaluate((name) => window.audioProbe.getStats(name), type);
-  const getButton = (name) => page.getByRole('button', { name, exact: true });
+export async function createVoiceClient(page: Page, toneHz: number) {
+  const getEngine = () => page.frame('voice-engine')!;
+  const getStats = <Type extends StatsType>(type: Type) =>
+    getEngine().evaluate(
+      (name) => window.audioProbe.getStats(name as Type),
+      type,
+    );
+  const getButton = (name: string) =>
+    page.getByRole('button', { name, exact: true });
 
   await getButton('Enter').waitFor({ timeout: 60_000 });
   await getEngine().evaluate(installAudioProbe);
@@ -67,13 +74,13 @@ export async function createVoiceClient(page, toneHz) {
     getStats,
     getSentByteCount,
     setNetwork,
-    clickButton: (name) => getButton(name).click(),
+    clickButton: (name: string) => getButton(name).click(),
     getCaptureStates: () =>
       getEngine().evaluate(() => window.audioProbe.getCaptureStates()),
     getSentRtpPacketCount: async () =>
       sumValues(await getStats('outbound-rtp'), (stats) => stats.packetsSent),
     /** Resolves to the epoch time at which the tone of `speaker` was first played. */
-    getFirstHeardAtMs: (speaker) =>
+    getFirstHeardAtMs: (speaker: Speaker) =>
       getEngine().evaluate(
         (frequencyHz) => window.audioProbe.getFirstHeardAtMs(frequencyHz),
         speaker.toneHz,
@@ -81,7 +88,7 @@ export async function createVoiceClient(page, toneHz) {
     resetFirstHeardTimes: () =>
       getEngine().evaluate(() => window.audioProbe.resetFirstHeardTimes()),
     /** Waits for a recording that holds the tones of `speakers` and no other. */
-    expectToHear: (speakers) =>
+    expectToHear: (speakers: Speaker[]) =>
       expect
         .poll(recordTones, {
           message: `Tones heard by the client that plays ${toneHz} Hz`,
@@ -95,7 +102,7 @@ export async function createVoiceClient(page, toneHz) {
 }
 
 /** Waits until each of `clients` hears all the others. */
-export async function expectFullMesh(clients) {
+export async function expectFullMesh(clients: VoiceClient[]) {
   await Promise.all(
     clients.map((client) =>
       client.expectToHear(clients.filter((other) => other !== client)),
@@ -104,7 +111,7 @@ export async function expectFullMesh(clients) {
 }
 
 /** Enters with each of `clients` in order, so that earlier ones are the offerers. */
-export async function enterInOrder(clients) {
+export async function enterInOrder(clients: VoiceClient[]) {
   for (const client of clients) {
     await client.clickButton('Enter');
     await client.page
@@ -113,7 +120,7 @@ export async function enterInOrder(clients) {
   }
 }
 
-export async function startCall(clients) {
+export async function startCall(clients: VoiceClient[]) {
   await enterInOrder(clients);
   await expectFullMesh(clients);
 }

@@ -22,6 +22,8 @@ interface TitleBarProps {
   subtitle?: string;
   exit?: ExitAction;
   trailing?: ReactNode;
+  /** Both sides are single icons, so the title can be wider. */
+  hasIconSides?: boolean;
 }
 
 function ExitButton({ kind, ...action }: ExitAction) {
@@ -38,10 +40,17 @@ function ExitButton({ kind, ...action }: ExitAction) {
   );
 }
 
-export function TitleBar({ title, subtitle, exit, trailing }: TitleBarProps) {
+export function TitleBar({
+  title,
+  subtitle,
+  exit,
+  trailing,
+  hasIconSides = false,
+}: TitleBarProps) {
+  const sideStyle = [styles.side, hasIconSides && styles.iconSide];
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>{exit && <ExitButton {...exit} />}</View>
+      <View style={sideStyle}>{exit && <ExitButton {...exit} />}</View>
       <View style={styles.titles}>
         {Boolean(title) && (
           <AppText
@@ -59,7 +68,7 @@ export function TitleBar({ title, subtitle, exit, trailing }: TitleBarProps) {
           </AppText>
         )}
       </View>
-      <View style={[styles.side, styles.end]}>{trailing}</View>
+      <View style={[sideStyle, styles.end]}>{trailing}</View>
     </View>
   );
 }
@@ -79,6 +88,7 @@ const styles = StyleSheet.create({
     minWidth: 64,
     maxWidth: '40%',
   },
+  iconSide: { minWidth: 36 },
   end: { justifyContent: 'flex-end' },
   titles: { flex: 1 },
   exitIcon: { marginLeft: -spacing.sm },

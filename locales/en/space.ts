@@ -24,6 +24,7 @@ export const space = {
   hint: {
     leavesCall: 'Entering leaves your current call.',
     otherDevice: 'Entering moves the call to this device.',
+    listensOnly: 'No mic access, so you’ll only listen.',
     joinsMuted: 'Focus is running, so you’ll join muted.',
     joinsUnmuted: 'You’ll join with your mic on.',
   },

@@ -18,21 +18,22 @@ export const space: Translation<typeof english> = {
     ownFree: 'フレンドなら誰でも',
   },
   hereNow: 'いまいる人',
-  seatsOpen_other: 'あと{{count}}人入れます',
+  seatsOpen_other: '空き{{count}}席',
   empty: {
     title: 'まだ誰もいません',
-    message: '先に作業を始めましょう。\nフレンドはいつでも入れます。',
+    message: 'ひと足先に入って、\n作業を始めましょう。',
   },
   hint: {
     leavesCall: '入ると、いまの通話から退出します',
     otherDevice: '入ると、通話がこの端末に切り替わります',
+    listensOnly: 'マイクが使えないため、聞くだけになります',
     joinsMuted: '集中タイムのため、ミュートで入ります',
     joinsUnmuted: 'マイクがオンの状態で入ります',
   },
-  noAccessMessage: 'このスペースには、作成者が許可したフレンドだけが入れます。',
+  noAccessMessage: '作成者が許可した\nフレンドだけが入れます。',
   ending: {
     'space-deleted': {
-      message: '作成者が削除しました。ほかのスペースはホームにあります。',
+      message: 'ほかのスペースは\nホームから入れます。',
     },
     'no-access': {
       message: 'このスペースに入れなくなったため、通話を終了しました。',
@@ -47,7 +48,7 @@ export const space: Translation<typeof english> = {
     },
     'connection-lost': {
       title: '接続が切れました',
-      message: '再接続できず退出しました。マイクはオフです。',
+      message: '再接続できず、退出しました。',
     },
   },
   waiting: {
@@ -76,11 +77,11 @@ export const space: Translation<typeof english> = {
   },
   microphoneDenied: {
     title: 'マイクが許可されていません',
-    message: '聞くことはできますが、あなたの声は届きません。',
+    message: 'あなたの声は相手に届きません。',
   },
   voiceFailed: {
     title: '音声に問題が発生しました',
-    message: 'スペースには入っていますが、会話ができません。',
+    message: 'いまは会話ができません。',
   },
   caption: {
     everyoneMuted: '全員ミュート中',
@@ -93,7 +94,7 @@ export const space: Translation<typeof english> = {
   goal: { add: '目標を追加', done: '目標達成', editHint: '目標を編集します' },
   stopFocus: {
     title: '集中を終了しますか？',
-    message: '全員のタイマーが止まります。通話はそのまま続きます。',
+    message: '全員のタイマーが止まります。\n通話はそのまま続きます。',
     cancel: '続ける',
   },
   menu: {

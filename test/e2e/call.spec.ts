@@ -3,14 +3,7 @@ import { RECONNECT_TIMEOUT_MS } from '@/domain/limits';
 import { SECOND_MS } from '@/domain/time';
 import { createRoom, expect, getAdmin, test } from './support/fixtures';
 import { getButton, getHeading } from './support/navigation';
-import { openSpace } from './support/space';
-
-async function enterCall(openApp, user, spaceId, options?) {
-  const page = await openSpace(openApp, user, spaceId, options);
-  await getButton(page, 'Enter').click();
-  await expect(getButton(page, 'Leave')).toBeVisible();
-  return page;
-}
+import { enterCall, openSpace } from './support/space';
 
 function getPresenceRef(spaceId, { userId }) {
   return getAdmin().firestore.doc(`spaces/${spaceId}/presence/${userId}`);

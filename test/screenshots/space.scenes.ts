@@ -23,7 +23,7 @@ async function startFocus(user, spaceId, elapsedMs) {
   await backdateFocus(spaceId, elapsedMs);
 }
 
-async function enterCall(page, t) {
+async function pressEnter(page, t) {
   await getButton(page, t('space.enter')).click();
   await expect(getButton(page, t('space.controls.leave'))).toBeVisible();
 }
@@ -43,7 +43,7 @@ scene(
     await waitForText(page, t('space.empty.title'));
     await capture(page, 'space-empty');
 
-    await enterCall(page, t);
+    await pressEnter(page, t);
     await capture(page, 'space-call-1');
     await kai.enterSpace(spaceId, { goal: 'Draft the methods section' });
     await waitForText(page, 'Draft the methods section');
@@ -88,7 +88,7 @@ scene(
     await waitForText(page, GOALS[language][2]);
     await capture(page, 'space-detail');
 
-    await enterCall(page, t);
+    await pressEnter(page, t);
     await capture(page, 'space-work');
     await getButton(page, t('space.controls.stopFocus')).click();
     await capture(page, 'space-stop-focus');
@@ -128,7 +128,7 @@ scene(
     }
     await enterAll([yui, ...guests.slice(0, 6)]);
     const page = await openSpace(openApp, hana, spaceId);
-    await enterCall(page, t);
+    await pressEnter(page, t);
     await capture(page, 'space-call-8');
 
     await enterAll(guests.slice(6));
@@ -164,7 +164,7 @@ scene(
     await capture(page, 'space-full');
 
     await guests.at(-1).leaveSpace();
-    await enterCall(page, t);
+    await pressEnter(page, t);
     await capture(page, 'space-call-longest');
     await startFocus(owner, spaceId, WORK_ELAPSED_MS);
     await waitForText(page, t('space.caption.selfMuted'));
@@ -183,7 +183,7 @@ scene(
     const page = await openSpace(openApp, hana, spaceId, {
       microphone: 'denied',
     });
-    await enterCall(page, t);
+    await pressEnter(page, t);
     await page.context().setOffline(true);
     await waitForText(page, t('space.reconnecting.title'));
     await capture(page, 'space-reconnecting');
@@ -211,7 +211,7 @@ scene(
     const page = await openSpace(openApp, hana, hana.freeSpaceId, {
       voice: 'real',
     });
-    await enterCall(page, t);
+    await pressEnter(page, t);
     await expect(page.getByText(t('space.voice.unreachable'))).toBeVisible({
       timeout: MINUTE_MS,
     });

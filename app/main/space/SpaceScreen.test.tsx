@@ -27,6 +27,12 @@ describe('before entry', () => {
     expectText('Focus is running, so you’ll join muted.');
   });
 
+  test('warns that a refused microphone means listening only', async () => {
+    await renderSpace({ device: { microphone: 'denied' } });
+
+    expectText('No mic access, so you’ll only listen.');
+  });
+
   test('warns that entering leaves the current call', async () => {
     const { call } = await renderSpace({
       spaces: [buildSpace(), buildSpace({ spaceId: 'other', name: 'Piano' })],

@@ -69,6 +69,7 @@ function CallTitleBar({
   const { share, edit } = useSpaceActions(space);
   return (
     <TitleBar
+      hasIconSides
       title={getTitle(space)}
       subtitle={t('space.occupancy', {
         type: t(`common.spaceType.${space.type}`),

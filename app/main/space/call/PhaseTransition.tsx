@@ -25,6 +25,7 @@ function FadingBackground({ phase }: { phase: Phase }) {
   return (
     <Animated.View
       aria-hidden
+      testID="previous-background"
       style={[styles.cover, { backgroundColor: colors.background }, fadeStyle]}
     >
       {phase && (

@@ -5,7 +5,6 @@ import { Card } from '@/components/Card';
 import { PillButton } from '@/components/PillButton';
 import { VerandaIllustration } from '@/components/VerandaIllustration';
 import type { Participant, Space } from '@/domain/models';
-import { useCall } from '@/hooks/useStores';
 import { spacing } from '@/styles';
 import { OpenSeatsTile } from '../participants/OpenSeats';
 import { ParticipantTile } from '../participants/ParticipantTile';
@@ -64,8 +63,7 @@ export function TileStage({
   const participants = [self, ...peers];
   const { length: count } = participants;
   const { columnCount, avatarSize, hasSpareCell } = getTileLayout(count, area);
-  const isReconnecting = useCall(({ status }) => status === 'reconnecting');
-  const hasDetails = isReconnecting || participants.some(({ goal }) => goal);
+  const variant = count <= MAX_WIDE_TILE_COUNT ? 'wide' : 'narrow';
   return (
     <>
       <TileGrid columnCount={columnCount} gap={spacing.sm} style={styles.grid}>
@@ -74,14 +72,14 @@ export function TileStage({
             key={participant.userId}
             participant={participant}
             avatarSize={avatarSize}
-            variant={count <= MAX_WIDE_TILE_COUNT ? 'wide' : 'narrow'}
-            reservesDetail={hasDetails}
+            variant={variant}
             onPress={onParticipantPress}
           />
         ))}
         {hasSpareCell && (
           <OpenSeatsTile
             count={space.capacity - count}
+            variant={variant}
             avatarSize={avatarSize}
           />
         )}

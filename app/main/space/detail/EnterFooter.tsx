@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -6,8 +7,9 @@ import { PillButton } from '@/components/PillButton';
 import { TextLink } from '@/components/TextLink';
 import type { Participant, Space } from '@/domain/models';
 import { useEnterSpace } from '@/hooks/useEnterSpace';
-import { useCall, useIsOnline, useProfile } from '@/hooks/useStores';
+import { useCall, useDevice, useIsOnline, useProfile } from '@/hooks/useStores';
 import { formatError } from '@/locales/formatError';
+import { logFailure } from '@/services/logFailure';
 import { spacing } from '@/styles';
 
 interface EnterFooterProps {
@@ -15,6 +17,22 @@ interface EnterFooterProps {
   participants: Participant[];
   isWorkPhase: boolean;
   hasCallEnded: boolean;
+}
+
+function useIsMicrophoneDenied(): boolean {
+  const { microphone, isForeground } = useDevice();
+  const [isDenied, setIsDenied] = useState(false);
+  useEffect(() => {
+    function refreshStatus() {
+      microphone
+        .getStatus()
+        .then((status) => setIsDenied(status === 'denied'))
+        .catch(logFailure('Reading the microphone permission'));
+    }
+    refreshStatus();
+    return isForeground.subscribe(refreshStatus);
+  }, [isForeground, microphone]);
+  return isDenied;
 }
 
 /** The most important consequence of pressing Enter. */
@@ -25,6 +43,7 @@ function useEntryHint({ space, participants, isWorkPhase }: EnterFooterProps): {
   const { t } = useTranslation();
   const { userId } = useProfile();
   const isInOtherCall = useCall(({ entry }) => entry !== null);
+  const isMicrophoneDenied = useIsMicrophoneDenied();
 
   if (participants.some((participant) => participant.userId === userId)) {
     return {
@@ -40,6 +59,9 @@ function useEntryHint({ space, participants, isWorkPhase }: EnterFooterProps): {
   }
   if (isInOtherCall) {
     return { icon: 'swap-horizontal', text: t('space.hint.leavesCall') };
+  }
+  if (isMicrophoneDenied) {
+    return { icon: 'mic-off-outline', text: t('space.hint.listensOnly') };
   }
   return isWorkPhase
     ? { icon: 'mic-off-outline', text: t('space.hint.joinsMuted') }

@@ -28,6 +28,7 @@ import { useParticipantMenu } from '../participants/useParticipantMenu';
 import { useSpaceActions } from '../useSpaceActions';
 import { EnterFooter } from './EnterFooter';
 
+const MIN_LARGE_TITLE_WIDTH = 390;
 const ILLUSTRATION_WIDTH_TO_WINDOW_HEIGHT_RATIO = 0.26;
 
 interface SpaceDetailProps {
@@ -51,11 +52,16 @@ function SpaceHeading({ space }: { space: Space }) {
   const { t } = useTranslation();
   const getTitle = useSpaceTitle();
   const isOwner = useProfile().userId === space.owner.userId;
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
   const isRoom = space.type === 'room';
   const ownOrigin = isRoom ? 'ownRoom' : 'ownFree';
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="largeTitle">
+      <AppText
+        role="heading"
+        variant="largeTitle"
+        style={isNarrow && styles.narrowTitle}
+      >
         {getTitle(space)}
       </AppText>
       <View style={styles.origin}>
@@ -177,6 +183,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginEnd: -spacing.xs,
   },
+  narrowTitle: { fontSize: 26, lineHeight: 34 },
   heading: { gap: 2 },
   origin: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   originText: { flex: 1 },

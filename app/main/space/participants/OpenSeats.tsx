@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { avatarSizes, radii, spacing, useTheme } from '@/styles';
+import { avatarSizes, radii, useTheme } from '@/styles';
+import { getTileAppearance, type TileProps } from './tileAppearance';
 
 function SeatOutline({ size }: { size: number }) {
   const { colors } = useTheme();
@@ -31,21 +32,21 @@ export function OpenSeatsRow({ count }: { count: number }) {
   );
 }
 
-interface OpenSeatsTileProps {
-  count: number;
-  avatarSize: number;
-}
-
-export function OpenSeatsTile({ count, avatarSize }: OpenSeatsTileProps) {
+export function OpenSeatsTile({
+  count,
+  ...tileProps
+}: TileProps & { count: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { nameVariant, tileStyle, textStyle } = getTileAppearance(tileProps);
   return (
-    <View style={[styles.tile, { borderColor: colors.border }]}>
-      <SeatOutline size={avatarSize} />
+    <View style={[tileStyle, styles.tile, { borderColor: colors.border }]}>
+      <SeatOutline size={tileProps.avatarSize} />
       <AppText
-        variant={avatarSize >= avatarSizes.tile ? 'body' : 'caption'}
+        variant={nameVariant}
         color="textSecondary"
         align="center"
+        style={textStyle}
       >
         {t('space.seatsOpen', { count })}
       </AppText>
@@ -61,13 +62,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderStyle: 'dashed',
   },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    borderRadius: radii.panel,
-    borderWidth: 1,
-  },
+  tile: { borderRadius: radii.panel, borderWidth: 1 },
 });

@@ -5,26 +5,20 @@ import { PressTarget } from '@/components/PressTarget';
 import type { Participant } from '@/domain/models';
 import {
   applyOpacity,
-  avatarSizes,
   getAvatarColor,
   getTileTint,
   radii,
   spacing,
-  typography,
   useTheme,
 } from '@/styles';
 import { ParticipantAvatar } from './ParticipantAvatar';
 import { SpeakingIcon } from './SpeakingIcon';
+import { getTileAppearance, type TileProps } from './tileAppearance';
 import { useParticipantState } from './useParticipantState';
 import { isDisconnected, type VoiceState } from './voiceState';
 
-interface ParticipantTileProps {
+interface ParticipantTileProps extends TileProps {
   participant: Participant;
-  avatarSize: number;
-  /** `wide` adds the goal or the connection state; `bare` has no background. */
-  variant: 'wide' | 'narrow' | 'bare';
-  /** Keeps a line below the name, which aligns this tile with neighbours that use theirs. */
-  reservesDetail?: boolean;
   /** Must keep its identity, or every tile renders with its parent. */
   onPress: (participant: Participant) => void;
 }
@@ -68,28 +62,23 @@ export const ParticipantTile = memo(function ParticipantTile({
   participant,
   avatarSize,
   variant,
-  reservesDetail = false,
   onPress,
 }: ParticipantTileProps) {
   const { name, voiceState, voiceText, accessibilityLabel } =
     useParticipantState(participant, true);
   const { userId, goal, goalDone } = participant;
   const isWide = variant === 'wide';
-  const isLarge = avatarSize >= avatarSizes.tile;
   const detail = isDisconnected(voiceState) ? voiceText : goal;
-  const narrowNameVariant =
-    avatarSize > avatarSizes.grid ? 'subhead' : 'caption';
+  const { nameVariant, tileStyle, textStyle } = getTileAppearance({
+    avatarSize,
+    variant,
+  });
 
   return (
     <PressTarget
       aria-label={accessibilityLabel}
       onPress={() => onPress(participant)}
-      style={[
-        styles.tile,
-        variant === 'bare' && styles.bare,
-        isWide && styles.wide,
-        isLarge && styles.large,
-      ]}
+      style={tileStyle}
     >
       {variant !== 'bare' && (
         <TileBackground userId={userId} voiceState={voiceState} />
@@ -99,13 +88,13 @@ export const ParticipantTile = memo(function ParticipantTile({
         voiceState={voiceState}
         size={avatarSize}
       />
-      <View style={styles.texts}>
+      <View style={textStyle}>
         <View style={styles.nameRow}>
           {voiceState === 'speaking' && (
             <SpeakingIcon size={isWide ? 14 : 10} />
           )}
           <AppText
-            variant={isWide ? 'body' : narrowNameVariant}
+            variant={nameVariant}
             weight={variant === 'bare' ? 'medium' : 'semibold'}
             numberOfLines={1}
             style={styles.name}
@@ -113,16 +102,13 @@ export const ParticipantTile = memo(function ParticipantTile({
             {name}
           </AppText>
         </View>
-        {isWide && (Boolean(detail) || reservesDetail) && (
+        {isWide && Boolean(detail) && (
           <AppText
             variant="caption"
             color={voiceState === 'unreachable' ? 'warning' : 'textSecondary'}
             align="center"
             numberOfLines={1}
-            style={[
-              styles.detail,
-              goalDone && detail === goal && styles.doneGoal,
-            ]}
+            style={goalDone && detail === goal && styles.doneGoal}
           >
             {detail}
           </AppText>
@@ -133,21 +119,9 @@ export const ParticipantTile = memo(function ParticipantTile({
 });
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
-  bare: { gap: spacing.xs, paddingTop: 6, paddingBottom: 2 },
-  wide: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-  large: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
   background: { position: 'absolute', inset: 0, borderRadius: radii.panel },
   outline: { borderWidth: 1 },
   speakingOutline: { borderWidth: 2 },
-  texts: { alignSelf: 'stretch' },
   nameRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -155,6 +129,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   name: { flexShrink: 1 },
-  detail: { minHeight: typography.caption.lineHeight },
   doneGoal: { textDecorationLine: 'line-through' },
 });

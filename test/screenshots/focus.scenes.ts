@@ -63,6 +63,9 @@ scene(
     await goalField.blur();
     await capture(page, 'focus-setup');
 
+    // The sheet loses its position over a second round of window and inset changes.
+    await getButton(page, t('common.close')).click();
+    await getButton(page, t('space.controls.startFocus')).click();
     await endlessSwitch.click();
     await goalField.fill(`${LONGEST_GOAL}s`);
     await getButton(page, t('focus.setup.start')).click();

@@ -42,12 +42,10 @@ export async function emulatePhone(page, { viewport, insets }) {
   if (!sessionsByPage.has(page)) {
     sessionsByPage.set(page, await page.context().newCDPSession(page));
   }
+  await page.setViewportSize(viewport);
   await sessionsByPage
     .get(page)
     .send('Emulation.setSafeAreaInsetsOverride', { insets });
-  // A bottom sheet applies new insets only when its container is resized.
-  await waitUntilSettled(page);
-  await page.setViewportSize(viewport);
   await waitUntilSettled(page);
 }
 

@@ -142,6 +142,8 @@ service cloud.firestore {
         && isQuietRange(settings.quietStart, settings.quietEnd)
         && settings.mutedFriendIds is list
         && settings.mutedFriendIds.size() <= 2000
+        // A document at Firestore's size limit would fail the server's alert transaction.
+        && settings.mutedFriendIds.join('').size() <= 2000 * 128
         && settings.mutedFriendIds.join(',').matches('[A-Za-z0-9_,-]*');
     }
 

@@ -176,6 +176,24 @@ test('a failed send is logged and does not affect other recipients', async () =>
   );
 });
 
+test('a failed claim is logged and does not affect the other transactions', async () => {
+  const firstChunkIds = Array.from({ length: 100 }, (_, index) => `u${index}`);
+  await db.doc('notifyPrefs/u0').set({ enabled: true });
+  await aiko.enter(roomId);
+  await db
+    .doc(`spaces/${roomId}`)
+    .update({ memberIds: [...firstChunkIds, aiko.id, ben.id] });
+
+  await triggerEntryAlerts(roomId, aiko);
+
+  expect(backend.pushSender.messages).toMatchObject([{ recipientId: ben.id }]);
+  expect(logger.error).toHaveBeenCalledWith(
+    expect.any(String),
+    expect.any(Error),
+    { spaceId: roomId },
+  );
+});
+
 test('the inbox sender writes an expiring alert without a device token', async () => {
   backend.pushSender = createInboxPushSender(db, clock);
   await aiko.enter(roomId);

@@ -65,7 +65,7 @@ describe('with two friends', () => {
       expect(callToken).not.toContain('top-secret');
     });
 
-    test('takes no seat when ICE_SERVERS is invalid', async () => {
+    test('writes no presence row when ICE_SERVERS is invalid', async () => {
       backend.config.getIceServers = () => parseIceServers('{');
       await expect(ben.enter(spaceId)).rejects.toThrow('ICE_SERVERS');
       expect(await listPresentIds(spaceId)).toEqual([]);
@@ -82,7 +82,7 @@ describe('with two friends', () => {
       expect(await readRow(ben)).toEqual(row);
     });
 
-    test('hands the seat and the goal to a second device', async () => {
+    test('transfers the row and its goal to a second device', async () => {
       const firstEntry = await ben.enter(spaceId);
       await ben.setGoal('Chapter 2');
       const { entryId } = await ben.enter(spaceId);

@@ -18,7 +18,7 @@ async function getSortedOutcomes(promises) {
   return (await Promise.all(promises.map(getOutcome))).sort();
 }
 
-test('three entrants for the last seat admit exactly one', async () => {
+test('exactly one of three simultaneous entries fills a Room at 5/6', async () => {
   const users = await createGroupOfSize(8);
   const spaceId = await saveRoom(users[0], users.slice(1));
   await enterAll(spaceId, users.slice(0, 5));

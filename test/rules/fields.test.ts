@@ -89,6 +89,7 @@ describe('a notifyPrefs update', () => {
       'a string for enabled': { enabled: 'yes' },
       'a string for mutedFriendIds': { mutedFriendIds: 'friend' },
       'a map in mutedFriendIds': { mutedFriendIds: [{ id: 'friend' }] },
+      'a 1 MB muted user ID': { mutedFriendIds: ['a'.repeat(1_000_000)] },
       '2,001 muted users': { mutedFriendIds: Array(2001).fill('friend') },
     },
   });

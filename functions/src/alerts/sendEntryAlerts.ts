@@ -77,7 +77,15 @@ export async function sendEntryAlerts(
   await Promise.all(
     splitIntoChunks(candidateIds, RECIPIENTS_PER_TRANSACTION).map(
       async (userIds) => {
-        const recipients = await claimRecipients(backend, entry, userIds);
+        const recipients = await claimRecipients(backend, entry, userIds).catch(
+          (error: unknown) => {
+            // A rejection would end the invocation before the other chunks are sent.
+            logger.error('Claiming alert recipients failed', error, {
+              spaceId,
+            });
+            return [];
+          },
+        );
         await Promise.all(
           recipients.map((recipient) =>
             sendAlert(backend, entry, space, entrant.displayName, recipient),

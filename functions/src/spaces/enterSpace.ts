@@ -39,7 +39,7 @@ async function loadBlockedGuestIds(
   );
 }
 
-function assertSeatAvailable({ space, liveRows }: Occupancy): void {
+function assertBelowCapacity({ space, liveRows }: Occupancy): void {
   if (liveRows.length < space.capacity) return;
   throw new AppError(
     { reason: 'space-full', spaceType: space.type },
@@ -47,7 +47,7 @@ function assertSeatAvailable({ space, liveRows }: Occupancy): void {
   );
 }
 
-/** Hands a live row to a new entry; its seat, goal and focus time carry over. */
+/** Assigns `request.entryId` to the caller's live row, which keeps its `goal` and `joinedAt`. */
 function replaceEntry(unit: UnitOfWork, request: EntryRequest): void {
   const { callerId, spaceId, entryId, muted } = request;
   unit.update(getPresenceRef(unit.db, spaceId, callerId), {
@@ -60,7 +60,7 @@ function replaceEntry(unit: UnitOfWork, request: EntryRequest): void {
   });
 }
 
-async function admitCaller(unit: UnitOfWork, request: EntryRequest) {
+async function addOccupant(unit: UnitOfWork, request: EntryRequest) {
   const { db } = unit;
   const { callerId, spaceId, entryId, muted } = request;
   const { caller, space } = await loadCallerAndSpace(unit, callerId, spaceId);
@@ -75,7 +75,7 @@ async function admitCaller(unit: UnitOfWork, request: EntryRequest) {
     if (!isRepeat) replaceEntry(unit, request);
     return;
   }
-  assertSeatAvailable(occupancy);
+  assertBelowCapacity(occupancy);
   if (blockedGuestIds.some((guestId) => isUserPresent(occupancy, guestId))) {
     throw new AppError({ reason: 'space-unavailable' });
   }
@@ -109,9 +109,9 @@ async function admitCaller(unit: UnitOfWork, request: EntryRequest) {
 
 export async function enterSpace(backend: Backend, request: EntryRequest) {
   const { callerId: userId, spaceId, entryId } = request;
-  // Read first, so that an invalid setting fails before a seat is taken.
+  // Read first, so that an invalid setting fails before the presence row is written.
   const iceServerConfigs = backend.config.getIceServers();
-  await UnitOfWork.run(backend, (unit) => admitCaller(unit, request));
+  await UnitOfWork.run(backend, (unit) => addOccupant(unit, request));
 
   const serverTimeMs = backend.clock.now();
   const callToken = encodeCallToken({

@@ -23,7 +23,7 @@ export function grantMemberships(
   }
 }
 
-async function expelUsers(
+async function evictUsers(
   unit: UnitOfWork,
   spaceId: string,
   space: Space,
@@ -51,7 +51,7 @@ export async function revokeMemberships(
   unit.update(getSpaceRef(unit.db, spaceId), {
     memberIds: FieldValue.arrayRemove(...userIds),
   });
-  await expelUsers(unit, spaceId, space, userIds);
+  await evictUsers(unit, spaceId, space, userIds);
 }
 
 /** Keeps `memberIds`, so that the former members can read `deletedAt`. */
@@ -64,5 +64,5 @@ export async function markSpaceDeleted(
   unit.update(getSpaceRef(unit.db, spaceId), {
     deletedAt: Timestamp.fromMillis(unit.nowMs),
   });
-  await expelUsers(unit, spaceId, space, space.memberIds);
+  await evictUsers(unit, spaceId, space, space.memberIds);
 }

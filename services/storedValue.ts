@@ -12,7 +12,6 @@ export interface StoredValue<Value> {
   /** Resolves to null when nothing valid is stored. */
   load(): Promise<Value | null>;
   save(value: Value): Promise<void>;
-  remove(): Promise<void>;
 }
 
 /** A versioned, schema-checked JSON value. Storage failures are logged, not thrown. */
@@ -36,7 +35,5 @@ export function createStoredValue<Value>(
       storage
         .setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }))
         .catch(logFailure(`Saving "${key}"`)),
-    remove: () =>
-      storage.removeItem(key).catch(logFailure(`Removing "${key}"`)),
   };
 }

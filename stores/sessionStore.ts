@@ -4,7 +4,7 @@ import type { SignInProvider } from '@/services/device/Device';
 import type { Account } from '@/services/firebase/Backend';
 import { logFailure } from '@/services/logFailure';
 import type { AppContext, UserContext } from './context';
-import { createUserContext } from './createUserContext';
+import { createUserContext, removeUserValues } from './createUserContext';
 import { createUserStores, type UserStores } from './createUserStores';
 
 export type Session =
@@ -134,6 +134,9 @@ export function createSessionStore(appContext: AppContext) {
 
   backend.auth.watchAccount((account) => {
     current?.context.lifetime.end();
+    removeUserValues(device.storage, account?.userId).catch(
+      logFailure('Removing the stored values of previous users'),
+    );
     current = account && {
       account,
       context: createUserContext(appContext, account.userId),

@@ -54,6 +54,7 @@ export function createFakeDevice({
       getItem: async (key) => storedItems.get(key) ?? null,
       setItem: async (key, value) => void storedItems.set(key, value),
       removeItem: async (key) => void storedItems.delete(key),
+      getAllKeys: async () => [...storedItems.keys()],
     },
     isOnline: createSignal(isOnline),
     isForeground: createSignal(true),

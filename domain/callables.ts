@@ -4,6 +4,7 @@ import { focusSettingsSchema } from './focusSettings';
 import { idSchema } from './ids';
 import { languageSchema } from './language';
 import { MAX_AVATAR_BYTES, MAX_FRIENDSHIP_COUNT } from './limits';
+import { entrySchema } from './models';
 import { timeZoneSchema } from './quietHours';
 import { displayNameSchema, roomNameSchema } from './text';
 
@@ -14,7 +15,6 @@ const avatarBase64Schema = z
   .max(Math.ceil(MAX_AVATAR_BYTES / 3) * 4, 'avatar-too-large');
 const emptySchema = z.object({}).nullish();
 const userSchema = z.object({ userId: idSchema });
-const entrySchema = z.object({ spaceId: idSchema, entryId: idSchema });
 
 /** The request schema of each callable, applied by both the app and the server. */
 export const requestSchemas = {

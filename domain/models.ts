@@ -2,6 +2,7 @@
 import * as z from 'zod/v3';
 import type { FocusRecordDocument, Profile, SpaceType } from './documents';
 import { focusSettingsSchema } from './focusSettings';
+import { idSchema } from './ids';
 
 // The models that are cached on the device are declared as schemas.
 const personSchema = z.object({
@@ -63,10 +64,7 @@ export interface Presence {
 export type Participant = Person & Omit<Presence, 'lastSeenAtMs'>;
 
 /** One stay of the signed-in user in a space. */
-export const entrySchema = z.object({
-  spaceId: z.string(),
-  entryId: z.string(),
-});
+export const entrySchema = z.object({ spaceId: idSchema, entryId: idSchema });
 export type Entry = z.infer<typeof entrySchema>;
 
 export interface FocusRecord extends Omit<

@@ -70,11 +70,14 @@ export function createParticipantsStore(
         ...rows.filter((row) => !isExpired(row)).map((row) => row.lastSeenAtMs),
       );
       if (Number.isFinite(oldestMs)) {
-        expiryTimer.schedule(refresh, oldestMs + PRESENCE_TTL_MS + 1 - nowMs);
+        expiryTimer.schedule(
+          refreshParticipants,
+          oldestMs + PRESENCE_TTL_MS + 1 - nowMs,
+        );
       }
     }
 
-    function refresh() {
+    function refreshParticipants() {
       refreshExpiry();
       const participants = buildParticipants(store.getState().participants);
       if (participants !== store.getState().participants) {
@@ -82,14 +85,14 @@ export function createParticipantsStore(
       }
     }
 
-    refresh();
-    lifetime.add(spaces.subscribe(refresh));
-    lifetime.add(clock.subscribe(refresh));
+    refreshParticipants();
+    lifetime.add(spaces.subscribe(refreshParticipants));
+    lifetime.add(clock.subscribe(refreshParticipants));
     lifetime.add(
       database.watchPresence(spaceId, {
         onValue(presenceRows) {
           rows = presenceRows;
-          refresh();
+          refreshParticipants();
         },
       }),
     );

@@ -1,6 +1,10 @@
 import { SECOND_MS } from '@/domain/time';
 import { USER } from '@/test/fakes/models';
-import { refuseCallable, startCall } from '@/test/fakes/startCall';
+import {
+  delayCallable,
+  refuseCallable,
+  startCall,
+} from '@/test/fakes/startCall';
 import { advanceTime, startStores } from '@/test/fakes/startStores';
 import { installFakeTimers } from '@/test/setup/fakeTimers';
 
@@ -29,6 +33,14 @@ test('an account deleted on another device is signed out', async () => {
   const app = await startStores();
   app.backend.feeds.user.push(null);
   expect(getStatus(app)).toBe('signedOut');
+});
+
+test('a launch without the previous account removes its data from the device', async () => {
+  const { storedItems } = (await startStores()).device;
+
+  await startStores({ account: null, device: { storedItems } });
+
+  expect([...storedItems.keys()]).toEqual([]);
 });
 
 describe('signing out', () => {
@@ -63,6 +75,30 @@ describe('signing out', () => {
       (name) => backend.feeds[name].getListenerCount() > 0,
     );
     expect(watchedFeedNames).toEqual(['account']);
+  });
+
+  test('keeps the preferences of the device', async () => {
+    const { device, preferences, session } = await startStores();
+    preferences.getState().updatePreferences({ focusSignal: 'off' });
+
+    await session.getState().signOut();
+    await advanceTime();
+
+    expect([...device.storedItems.keys()]).toEqual(['engawa/preferences']);
+  });
+
+  test('sends no queued entry, which could carry the next credentials', async () => {
+    const app = await startCall();
+    delayCallable(app, 'leaveSpace', 8 * SECOND_MS);
+    void app.call.getState().leave();
+    void app.call.getState().enter(USER.freeSpaceId);
+    await advanceTime();
+    app.backend.handlers.enterSpace.mockClear();
+
+    app.backend.feeds.account.push(null);
+    await advanceTime(8 * SECOND_MS);
+
+    expect(app.backend.handlers.enterSpace).not.toHaveBeenCalled();
   });
 
   test('completes when the server does not answer', async () => {

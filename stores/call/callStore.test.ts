@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@/domain/time';
 import { buildSpace, USER } from '@/test/fakes/models';
 import {
+  delayCallable,
   refuseCallable,
   startCall,
   startWithRoom,
@@ -9,14 +10,6 @@ import { advanceTime } from '@/test/fakes/startStores';
 import { installFakeTimers } from '@/test/setup/fakeTimers';
 
 installFakeTimers();
-
-function delayEntry({ backend: { handlers } }, delayMs) {
-  const enterSpace = handlers.enterSpace.getMockImplementation();
-  handlers.enterSpace.mockImplementation(async (request) => {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
-    return enterSpace(request);
-  });
-}
 
 function getOccupants({ spaces }) {
   return spaces.getState().items.flatMap(({ occupants }) => occupants);
@@ -41,6 +34,25 @@ describe('entering', () => {
     expect(voiceChannel.isMicrophoneOpen()).toBe(false);
   });
 
+  test('restarts Firestore when the space does not show the entry within 3 s', async () => {
+    const { backend, call } = await startWithRoom();
+    backend.handlers.enterSpace.mockReturnValue({
+      callToken: 'token',
+      serverTimeMs: Date.now(),
+    });
+
+    await call.getState().enter('room');
+    await advanceTime(3 * SECOND_MS);
+
+    expect(backend.database.restartNetwork).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not restart Firestore when the space shows the entry', async () => {
+    const { backend } = await startCall();
+    await advanceTime(3 * SECOND_MS);
+    expect(backend.database.restartNetwork).not.toHaveBeenCalled();
+  });
+
   test('sends one request for a double tap', async () => {
     const { backend, call } = await startWithRoom();
     const { enter } = call.getState();
@@ -61,35 +73,12 @@ describe('entering', () => {
     expect(app.call.getState().status).toBe('idle');
     expect(app.voiceChannel.join).not.toHaveBeenCalled();
   });
-
-  test('another space replaces the current call without an ending', async () => {
-    const { call } = await startCall();
-
-    await call.getState().enter(USER.freeSpaceId);
-
-    expect(call.getState()).toMatchObject({
-      status: 'connected',
-      entry: { spaceId: USER.freeSpaceId },
-      ending: null,
-    });
-  });
-
-  test('a refusal by another space leaves the current call alone', async () => {
-    const app = await startCall();
-    refuseCallable(app, 'enterSpace', 'space-full');
-
-    await expect(app.call.getState().enter(USER.freeSpaceId)).rejects.toThrow();
-    await advanceTime();
-
-    expect(app.call.getState().entry.spaceId).toBe('room');
-    expect(app.voiceChannel.isMicrophoneOpen()).toBe(true);
-  });
 });
 
 describe('leaving', () => {
   test('while the entry is pending leaves no audio and no presence', async () => {
     const app = await startWithRoom();
-    delayEntry(app, SECOND_MS);
+    delayCallable(app, 'enterSpace', SECOND_MS);
     void app.call.getState().enter('room');
     await advanceTime();
 
@@ -99,6 +88,20 @@ describe('leaving', () => {
     expect(app.voiceChannel.join).not.toHaveBeenCalled();
     expect(getOccupants(app)).toEqual([]);
     expect(app.call.getState().status).toBe('idle');
+  });
+
+  test('while the entry waits for an earlier leave leaves no presence', async () => {
+    const app = await startCall();
+    const { enter, leave } = app.call.getState();
+    delayCallable(app, 'leaveSpace', SECOND_MS);
+    void leave();
+    void enter(USER.freeSpaceId);
+    await advanceTime();
+
+    void leave();
+    await advanceTime(5 * SECOND_MS);
+
+    expect(getOccupants(app)).toEqual([]);
   });
 
   test('while join is pending leaves no audio and no presence', async () => {

@@ -9,9 +9,11 @@ import type { MuteReason } from '@/domain/muteRule';
 import { parseInput } from '@/domain/parseInput';
 import { getRunningPhase } from '@/domain/runningPhase';
 import { goalSchema } from '@/domain/text';
+import { SECOND_MS } from '@/domain/time';
 import type { PresenceChanges } from '@/services/firebase/Backend';
+import { logFailure } from '@/services/logFailure';
 import type { UserContext } from '../context';
-import { createLifetime, type Lifetime } from '../lifetime';
+import { createLifetime, createTimer, type Lifetime } from '../lifetime';
 import { findSpace } from '../spacesStore';
 import {
   type CallDependencies,
@@ -42,6 +44,9 @@ export interface CallState {
 
 export type CallStore = ReturnType<typeof createCallStore>;
 
+/** An entry that the spaces listener has not delivered by then shows that the listener is stale. */
+const CONFIRMATION_TIMEOUT_MS = 3 * SECOND_MS;
+
 const NO_CALL = {
   entry: null,
   pendingEntry: null,
@@ -60,6 +65,10 @@ export function createCallStore(
   let callLifetime: Lifetime | null = null;
   /** Whether the current entry has appeared in its space document. */
   let isEntryConfirmed = false;
+  /** The latest entry that this device requested, whatever its outcome. */
+  let requestedEntry: Entry | null = null;
+  /** How the call ended while another entry was pending; shown if that entry fails. */
+  let deferredEnding: CallState['ending'] = null;
 
   const store = createStore<CallState>((set, get) => ({
     ...NO_CALL,
@@ -68,6 +77,8 @@ export function createCallStore(
       const { entry, pendingEntry, status } = get();
       if (pendingEntry || entry?.spaceId === spaceId) return;
       const newEntry = { spaceId, entryId: device.createId() };
+      requestedEntry = newEntry;
+      deferredEnding = null;
       set({
         status: entry ? status : 'entering',
         pendingEntry: newEntry,
@@ -79,10 +90,8 @@ export function createCallStore(
         if (get().pendingEntry !== newEntry) return;
         // A request that timed out may still have succeeded on the server.
         void entryQueue.sendLeave(newEntry);
-        set((state) => ({
-          status: state.status === 'entering' ? 'idle' : state.status,
-          pendingEntry: null,
-        }));
+        if (get().entry) set({ pendingEntry: null });
+        else setNoCall(deferredEnding);
         checkOccupancy();
         throw error;
       }
@@ -104,6 +113,10 @@ export function createCallStore(
       updatePresence({ goal: parseInput(goalSchema, goal), goalDone: false }),
     setGoalDone: (goalDone) => updatePresence({ goalDone }),
   }));
+
+  function setNoCall(ending: CallState['ending']) {
+    store.setState({ ...NO_CALL, status: ending ? 'ended' : 'idle', ending });
+  }
 
   async function updatePresence(changes: PresenceChanges) {
     const { entry } = store.getState();
@@ -127,10 +140,18 @@ export function createCallStore(
 
   async function requestEntry(entry: Entry) {
     const isCancelled = () => store.getState().pendingEntry !== entry;
+    const isMutedByUser = () => audio.getState().muteReason === 'user';
+    const wasMutedByUser = isMutedByUser();
     const muteReason = await getInitialMuteReason(entry.spaceId);
     if (isCancelled()) return;
     const response = await entryQueue.sendEnter(entry, muteReason !== null);
-    if (!isCancelled()) startCall(entry, response.callToken, muteReason);
+    if (!response || isCancelled()) return;
+
+    // A Mute in the current call, tapped after Enter, applies to the new call.
+    const wasMuteTapped = isMutedByUser() && !wasMutedByUser;
+    startCall(entry, response.callToken, muteReason);
+    if (wasMuteTapped) audio.getState().applyMuteEvent('mute-tapped');
+    checkOccupancy();
   }
 
   function startCall(entry: Entry, callToken: string, muteReason: MuteReason) {
@@ -155,37 +176,41 @@ export function createCallStore(
       onReconnectTimeout: () => endCall(entry, 'connection-lost'),
       onPresenceLost: () => endEvictedCall(entry),
     });
+    createTimer(callLifetime).schedule(() => {
+      if (isEntryConfirmed) return;
+      database.restartNetwork().catch(logFailure('Restarting the network'));
+    }, CONFIRMATION_TIMEOUT_MS);
     store.setState({ ...NO_CALL, status: 'connected', entry });
-    checkOccupancy();
   }
 
   function endCall(entry: Entry, reason: CallEndReason) {
     callLifetime?.end();
     const { pendingEntry } = store.getState();
-    store.setState(
-      pendingEntry
-        ? { ...NO_CALL, status: 'entering', pendingEntry }
-        : {
-            ...NO_CALL,
-            status: 'ended',
-            ending: { spaceId: entry.spaceId, reason },
-          },
-    );
+    const ending = { spaceId: entry.spaceId, reason };
+    if (pendingEntry) {
+      deferredEnding = ending;
+      store.setState({ ...NO_CALL, status: 'entering', pendingEntry });
+    } else {
+      setNoCall(ending);
+    }
     void entryQueue.sendLeave(entry);
   }
 
   function endEvictedCall(entry: Entry) {
-    endCall(entry, getEvictionReason(spaces.getState().items, userId, entry));
+    const { items } = spaces.getState();
+    endCall(entry, getEvictionReason(items, userId, entry, requestedEntry));
   }
 
   function checkOccupancy() {
     const { entry, pendingEntry } = store.getState();
-    // A pending entry removes the current one as it succeeds.
-    if (!entry || pendingEntry || spaces.getState().source !== 'server') return;
+    if (!entry || spaces.getState().source !== 'server') return;
 
     const space = findSpace(spaces.getState(), entry.spaceId);
-    if (!hasEntry(space, entry)) {
-      if (isEntryConfirmed || !space || space.isDeleted) endEvictedCall(entry);
+    if (!space || space.isDeleted) {
+      endEvictedCall(entry);
+    } else if (!hasEntry(space, entry)) {
+      // A pending entry removes the current one as it succeeds.
+      if (isEntryConfirmed && !pendingEntry) endEvictedCall(entry);
     } else if (!isEntryConfirmed) {
       // The snapshot that contains the entry also has the current focus session,
       // so only now is it known whether the microphone may open.
@@ -200,7 +225,7 @@ export function createCallStore(
   context.lifetime.add(spaces.subscribe(checkOccupancy));
   context.lifetime.add(() => {
     callLifetime?.end();
-    store.setState({ ...NO_CALL, status: 'idle' });
+    setNoCall(null);
   });
   return store;
 }

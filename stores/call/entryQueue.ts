@@ -47,9 +47,11 @@ export function createEntryQueue(context: UserContext, clock: ClockStore) {
   lifetime.add(device.isOnline.subscribe(() => void sendPendingLeaves()));
 
   return {
+    /** Resolves to null, unsent, if `entry` was left or the user signed out while it was queued. */
     sendEnter(entry: Entry, muted: boolean) {
       heldEntries.add(entry);
-      return enqueueTask(() => {
+      return enqueueTask(async () => {
+        if (!heldEntries.has(entry) || lifetime.hasEnded()) return null;
         saveEntries();
         return clock
           .getState()

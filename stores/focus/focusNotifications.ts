@@ -48,7 +48,7 @@ export function startFocusNotifications(
       .catch(logFailure('Scheduling focus notifications'));
   }
 
-  function update() {
+  function updateNotifications() {
     const { session } = focus.getState();
     const { entry } = call.getState();
     replaceNotifications(
@@ -59,12 +59,13 @@ export function startFocusNotifications(
   }
 
   // Also cancels whatever a killed app left scheduled.
-  update();
+  updateNotifications();
   lifetime.add(() => replaceNotifications([]));
-  lifetime.add(device.isForeground.subscribe(update));
+  lifetime.add(device.isForeground.subscribe(updateNotifications));
   lifetime.add(
     focus.subscribe(({ session }, previous) => {
-      if (session?.sessionId !== previous.session?.sessionId) update();
+      if (session?.sessionId !== previous.session?.sessionId)
+        updateNotifications();
     }),
   );
 }

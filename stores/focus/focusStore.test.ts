@@ -1,6 +1,10 @@
 import { MINUTE_MS } from '@/domain/time';
-import { buildFocusSession } from '@/test/fakes/models';
-import { refuseCallable, startCall } from '@/test/fakes/startCall';
+import { buildFocusSession, USER } from '@/test/fakes/models';
+import {
+  refuseCallable,
+  startCall,
+  startWithRoom,
+} from '@/test/fakes/startCall';
 import { installFakeTimers } from '@/test/setup/fakeTimers';
 
 installFakeTimers();
@@ -19,6 +23,25 @@ test('the settings of a start are remembered', async () => {
   const { focus, preferences } = await startCall();
   await focus.getState().startFocus(SETTINGS);
   expect(preferences.getState().lastFocusSettings).toEqual(SETTINGS);
+});
+
+test('an abandoned session that the entry stopped offers no summary', async () => {
+  const session = buildFocusSession({ elapsedMs: 10 * MINUTE_MS });
+  const { backend, call, focus } = await startWithRoom({
+    room: { focus: session },
+  });
+  backend.handlers.enterSpace.mockReturnValue({
+    callToken: 'token',
+    serverTimeMs: Date.now(),
+  });
+  await call.getState().enter('room');
+
+  backend.updateSpace('room', {
+    occupants: [{ ...USER, entryId: call.getState().entry.entryId }],
+    focus: { ...session, state: 'stopped', endedAtMs: Date.now() - MINUTE_MS },
+  });
+
+  expect(focus.getState().endedSession).toBeNull();
 });
 
 describe('in the background', () => {

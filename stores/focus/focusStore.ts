@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { hasEntry } from '@/domain/callEnd';
 import { AppError, getErrorDetails } from '@/domain/errors';
 import type { FocusSettings } from '@/domain/focusSettings';
-import type { FocusSession } from '@/domain/models';
+import type { Entry, FocusSession } from '@/domain/models';
 import { getRunningPhase } from '@/domain/runningPhase';
 import { logFailure } from '@/services/logFailure';
 import type { CallStore } from '../call/callStore';
@@ -43,6 +44,8 @@ export function createFocusStore(
   const { backend, preferences } = context;
   const { spaces, clock, audio, call } = dependencies;
   let trackerLifetime: Lifetime | null = null;
+  /** The latest session that was running in a snapshot with this device's entry. */
+  let attendedSessionId: string | null = null;
 
   const store = createStore<FocusState>((set, get) => ({
     session: null,
@@ -81,25 +84,29 @@ export function createFocusStore(
     await backend.call('stopFocus', { spaceId, sessionId: session.sessionId });
   }
 
-  function updateSession(spaceId: string) {
+  function updateSession(entry: Entry) {
+    const { spaceId } = entry;
     const space = findSpace(spaces.getState(), spaceId);
     const latest = space?.focus ?? null;
     const session = latest?.state === 'running' ? latest : null;
-    const previous = store.getState().session;
-    if (session === previous) return;
+    if (session && hasEntry(space, entry))
+      attendedSessionId = session.sessionId;
+    if (session === store.getState().session) return;
 
-    const hasEnded = !session && latest?.sessionId === previous?.sessionId;
+    const hasEnded = !session && latest?.sessionId === attendedSessionId;
     store.setState({
       session,
       endedSession: latest && hasEnded ? { spaceId, session: latest } : null,
     });
   }
 
-  function trackSpace(spaceId: string): Lifetime {
+  function trackSpace(entry: Entry): Lifetime {
+    const { spaceId } = entry;
+    attendedSessionId = null;
     const lifetime = createLifetime();
     lifetime.add(() => store.setState({ session: null }));
-    lifetime.add(spaces.subscribe(() => updateSession(spaceId)));
-    updateSession(spaceId);
+    lifetime.add(spaces.subscribe(() => updateSession(entry)));
+    updateSession(entry);
     startPhaseTracker(context, dependencies, {
       spaceId,
       lifetime,
@@ -116,7 +123,7 @@ export function createFocusStore(
     call.subscribe(({ entry }, previous) => {
       if (entry === previous.entry) return;
       trackerLifetime?.end();
-      trackerLifetime = entry && trackSpace(entry.spaceId);
+      trackerLifetime = entry && trackSpace(entry);
     }),
   );
   context.lifetime.add(() => trackerLifetime?.end());

@@ -119,6 +119,19 @@ describe('a break', () => {
     expect(app.voiceChannel.isMicrophoneOpen()).toBe(false);
   });
 
+  test('leaves the microphone closed when the app is in the background before the chime starts', async () => {
+    const app = await enterAt(24, 50);
+    app.device.playChime.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 2 * SECOND_MS)),
+    );
+    await advanceTime(11 * SECOND_MS);
+
+    app.device.isForeground.setValue(false);
+    await advanceTime(SECOND_MS);
+
+    expect(app.voiceChannel.isMicrophoneOpen()).toBe(false);
+  });
+
   test('that began during a suspension neither chimes nor unmutes', async () => {
     const app = await enterAt(24, 40);
     await suspendApp(app, 40 * SECOND_MS);

@@ -130,13 +130,13 @@ export function startPhaseTracker(
   async function liftMute(latenessMs: number) {
     const noticedPhaseKey = phaseKey;
     setNotice(null);
-    const isAllowed = latenessMs <= MAX_LATENESS_MS && (await wasChimeAudible);
-    if (isAllowed && phaseKey === noticedPhaseKey && !lifetime.hasEnded()) {
+    if (latenessMs > MAX_LATENESS_MS || !(await wasChimeAudible)) return;
+    if (canLiftMute() && phaseKey === noticedPhaseKey && !lifetime.hasEnded()) {
       audio.getState().applyMuteEvent('focus-lifted');
     }
   }
 
-  function update() {
+  function updatePhase() {
     const nowMs = clock.getState().getNowMs();
     const session = findSpace(spaces.getState(), spaceId)?.focus ?? null;
     const phase = getRunningPhase(session, nowMs);
@@ -160,18 +160,18 @@ export function startPhaseTracker(
       ...(notice ? [notice.atMs] : []),
     ].filter((timeMs) => timeMs > nowMs);
     if (eventTimesMs.length === 0) timer.cancel();
-    else timer.schedule(update, Math.min(...eventTimesMs) - nowMs);
+    else timer.schedule(updatePhase, Math.min(...eventTimesMs) - nowMs);
   }
 
   lifetime.add(() => setNotice(null));
-  lifetime.add(spaces.subscribe(update));
-  lifetime.add(clock.subscribe(update));
-  lifetime.add(preferences.subscribe(update));
-  lifetime.add(device.isForeground.subscribe(update));
+  lifetime.add(spaces.subscribe(updatePhase));
+  lifetime.add(clock.subscribe(updatePhase));
+  lifetime.add(preferences.subscribe(updatePhase));
+  lifetime.add(device.isForeground.subscribe(updatePhase));
   lifetime.add(
     audio.subscribe(({ muteReason }, previous) => {
-      if (muteReason !== previous.muteReason) update();
+      if (muteReason !== previous.muteReason) updatePhase();
     }),
   );
-  update();
+  updatePhase();
 }

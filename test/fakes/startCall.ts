@@ -22,6 +22,15 @@ export function refuseCallable(app, name, reason) {
   app.backend.handlers[name].mockRejectedValue(new AppError({ reason }));
 }
 
+export function delayCallable(app, name, delayMs) {
+  const handler = app.backend.handlers[name];
+  const handleRequest = handler.getMockImplementation();
+  handler.mockImplementation(async (request) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return handleRequest(request);
+  });
+}
+
 /** Moves the clock without running timers, as when the OS suspends the app. */
 export async function suspendApp({ device }, durationMs) {
   device.isForeground.setValue(false);

@@ -38,3 +38,14 @@ test('notifies on change only', () => {
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
+
+test('reports a handover between networks as an outage that has ended', () => {
+  const listener = jest.fn();
+  createOnlineSignal().subscribe(listener);
+
+  emitNetworkState({ type: 'wifi', isConnected: true });
+  emitNetworkState({ type: 'wifi', isConnected: true });
+  emitNetworkState({ type: 'cellular', isConnected: true });
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});

@@ -1,13 +1,24 @@
 import { useState } from 'react';
 import type { AppDependencies } from '@/services/dependencies';
 import { createBackend } from '@/services/firebase/createBackend';
-import { createAppStores } from '@/stores/createAppStores';
+import { type AppStores, createAppStores } from '@/stores/createAppStores';
 import { AppRoot } from './AppRoot';
 
-export function App({ dependencies }: { dependencies: AppDependencies }) {
-  const [stores] = useState(() => {
-    const { firebase, ...adapters } = dependencies;
-    return createAppStores({ ...adapters, backend: createBackend(firebase) });
+let processStores: AppStores | undefined;
+
+/**
+ * Android remounts the root when it recreates the activity, as after a change of
+ * font size. A second set of stores would show no call while the first kept it open.
+ */
+function getStores({ firebase, ...adapters }: AppDependencies): AppStores {
+  processStores ??= createAppStores({
+    ...adapters,
+    backend: createBackend(firebase),
   });
+  return processStores;
+}
+
+export function App({ dependencies }: { dependencies: AppDependencies }) {
+  const [stores] = useState(() => getStores(dependencies));
   return <AppRoot stores={stores} />;
 }

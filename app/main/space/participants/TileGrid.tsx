@@ -15,8 +15,8 @@ export function TileGrid({
   style,
   children,
 }: TileGridProps) {
-  // Rounded down, because a sum just above 100% would wrap the last column.
-  const widthPercent = Math.floor(10_000 / columnCount) / 100;
+  // In Yoga's 32-bit floats, five times 20% can exceed the row and wrap the last column.
+  const widthPercent = 100 / columnCount - 0.01;
   const cellStyle = { width: `${widthPercent}%`, padding: gap / 2 } as const;
   return (
     <View style={[styles.grid, { margin: -gap / 2 }, style]}>

@@ -38,6 +38,10 @@ test('captures and plays without a prompt or a gesture', () => {
   });
 });
 
+test('leaves the status bar to the screens', () => {
+  expect(getWebView().props.autoManageStatusBarEnabled).toBe(false);
+});
+
 test('is 1×1 and hidden from touches and screen readers', () => {
   expect(screen.toJSON().props).toMatchObject({
     'aria-hidden': true,

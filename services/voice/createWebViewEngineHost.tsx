@@ -40,6 +40,8 @@ export function createWebViewEngineHost(): WebViewEngineHost {
           mediaCapturePermissionGrantType="grant"
           mediaPlaybackRequiresUserAction={false}
           allowsInlineMediaPlayback
+          // By default iOS restyles the status bar whenever another window appears.
+          autoManageStatusBarEnabled={false}
           onMessage={({ nativeEvent }) =>
             events.emit(JSON.parse(nativeEvent.data))
           }

@@ -1,8 +1,9 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenScroll } from '@/components/ScreenScroll';
 import { StatusMessage } from '@/components/StatusMessage';
 import { TextLink } from '@/components/TextLink';
 import { useSession } from '@/hooks/useStores';
@@ -21,7 +22,7 @@ function CrashScreen({ onReload }: { onReload(): void }) {
   const session = useSession((state) => state.session);
   return (
     <ScreenFrame>
-      <View style={styles.content}>
+      <ScreenScroll contentContainerStyle={styles.content}>
         <StatusMessage
           icon="alert-circle-outline"
           title={t('common.crash.title')}
@@ -32,7 +33,7 @@ function CrashScreen({ onReload }: { onReload(): void }) {
         {session.status === 'signedIn' && (
           <LeaveCallLink call={session.stores.call} />
         )}
-      </View>
+      </ScreenScroll>
     </ScreenFrame>
   );
 }
@@ -58,6 +59,6 @@ export class CrashBoundary extends Component<
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  content: { alignItems: 'center', justifyContent: 'center' },
   message: { alignSelf: 'stretch' },
 });

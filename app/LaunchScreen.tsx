@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '@/components/Logo';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenScroll } from '@/components/ScreenScroll';
 import { StatusMessage } from '@/components/StatusMessage';
 import { SECOND_MS } from '@/domain/time';
 import { useAction } from '@/hooks/useAction';
@@ -10,6 +11,8 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 import { useSession } from '@/hooks/useStores';
 
 const LOADING_TIMEOUT_MS = 10 * SECOND_MS;
+/** Equals `imageWidth` in app.config.ts, so that the splash screen ends unnoticed. */
+const SPLASH_IMAGE_WIDTH = 120;
 
 /** Shown while the session is restored and the profile is loaded. */
 export function LaunchScreen() {
@@ -27,7 +30,7 @@ export function LaunchScreen() {
 
   return (
     <ScreenFrame background={hasTimedOut ? 'background' : 'stone'}>
-      <View style={styles.content}>
+      <ScreenScroll contentContainerStyle={styles.content}>
         {hasTimedOut ? (
           <StatusMessage
             icon="cloud-offline-outline"
@@ -41,19 +44,20 @@ export function LaunchScreen() {
           />
         ) : (
           <View
+            accessible
             role="progressbar"
             aria-label={t('common.loading')}
             style={styles.logo}
           >
-            <Logo size={96} />
+            <Logo size={SPLASH_IMAGE_WIDTH} />
           </View>
         )}
-      </View>
+      </ScreenScroll>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'center' },
+  content: { justifyContent: 'center', paddingBottom: 0 },
   logo: { alignSelf: 'center' },
 });

@@ -6,17 +6,15 @@ import { Avatar } from './Avatar';
 
 const OUTLINE_WIDTH = 2;
 const OVERLAP = 4;
+/** Includes the "+N" circle. */
+const MAX_CIRCLE_COUNT = 4;
 
-interface AvatarStackProps {
-  users: readonly Person[];
-  /** Includes the "+N" circle. */
-  maxCircleCount?: number;
-}
-
-export function AvatarStack({ users, maxCircleCount = 4 }: AvatarStackProps) {
+export function AvatarStack({ users }: { users: readonly Person[] }) {
   const { colors } = useTheme();
   const visibleUsers =
-    users.length > maxCircleCount ? users.slice(0, maxCircleCount - 1) : users;
+    users.length > MAX_CIRCLE_COUNT
+      ? users.slice(0, MAX_CIRCLE_COUNT - 1)
+      : users;
   const overflowCount = users.length - visibleUsers.length;
   const outlineStyle = [styles.outline, { backgroundColor: colors.surface }];
 

@@ -1,13 +1,22 @@
-import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '@/styles';
 import { ModalOverlayContext } from './ModalOverlayContext';
 import { PhaseTheme } from './PhaseTheme';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 interface ModalFrameProps {
   isVisible: boolean;
   label: string;
+  /** Without an input, opening dismisses the keyboard, which would cover the panel. */
+  hasInput?: boolean;
   /** Called on a backdrop press, Android back and the VoiceOver escape gesture. */
   onClose: () => void;
   children: ReactNode;
@@ -17,16 +26,23 @@ interface ModalFrameProps {
 export function ModalFrame({
   isVisible,
   label,
+  hasInput = false,
   onClose,
   children,
 }: ModalFrameProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const overlay = useContext(ModalOverlayContext);
+  // iOS would keep the modal above a screen that is pushed over its own.
+  const isPresented = useIsScreenVisible() && isVisible;
+
+  useEffect(() => {
+    if (isPresented && !hasInput) Keyboard.dismiss();
+  }, [hasInput, isPresented]);
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isPresented}
       aria-label={label}
       transparent
       statusBarTranslucent
@@ -39,6 +55,8 @@ export function ModalFrame({
         style={[styles.fill, { backgroundColor: colors.backdrop }]}
       >
         <View
+          // A layout-only view is flattened, together with its escape handler.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[
             styles.content,

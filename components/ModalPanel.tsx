@@ -20,6 +20,7 @@ export function ModalPanel({ style, children }: ModalPanelProps) {
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
       >
         {children}
       </ScrollView>
@@ -34,4 +35,5 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     borderRadius: radii.sheet,
   },
+  scroll: { flexGrow: 0 },
 });

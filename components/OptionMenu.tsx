@@ -4,7 +4,7 @@ import { spacing } from '@/styles';
 import { AppText } from './AppText';
 import { ConfirmPanel, type Confirmation } from './ConfirmPanel';
 import { Divider } from './Divider';
-import { Icon, type IconName } from './Icon';
+import { type IconName } from './Icon';
 import { ModalFrame } from './ModalFrame';
 import { ModalPanel } from './ModalPanel';
 import { PillButton } from './PillButton';
@@ -14,12 +14,8 @@ export interface MenuOption {
   label: string;
   icon?: IconName;
   isDestructive?: boolean;
-  /** When defined, the option is a radio button. */
-  isSelected?: boolean;
   /** Shown before `onSelect` runs, in the menu's modal: iOS presents one modal at a time. */
   confirmation?: Confirmation;
-  /** For an option that opens a system picker, which iOS cannot present from a closing modal. */
-  keepsMenuOpen?: boolean;
   onSelect: () => void;
 }
 
@@ -58,9 +54,7 @@ function MenuContent({
   const [unconfirmedOption, setUnconfirmedOption] = useState<MenuOption>();
 
   function selectOption(option: MenuOption) {
-    if (!option.keepsMenuOpen) {
-      onClose();
-    }
+    onClose();
     option.onSelect();
   }
 
@@ -92,17 +86,10 @@ function MenuContent({
         <Fragment key={option.label}>
           <Divider />
           <SettingsRow
-            role={option.isSelected === undefined ? 'button' : 'radio'}
-            aria-checked={option.isSelected}
             title={option.label}
             icon={option.icon}
             isDestructive={option.isDestructive}
             minHeight={56}
-            trailing={
-              option.isSelected && (
-                <Icon name="checkmark" size={24} color="primary" />
-              )
-            }
             onPress={() =>
               option.confirmation
                 ? setUnconfirmedOption(option)

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { useTheme, type ColorToken } from '@/styles';
@@ -62,7 +62,7 @@ export function ProgressRing({
           {hasTicks && (
             <RingTicks
               outerRadius={size / 2 - strokeWidth - TICK_GAP}
-              arcFraction={arcFraction}
+              activeCount={Math.ceil(arcFraction * TICK_COUNT)}
               color={colors[color]}
               trackColor={colors[trackColor]}
             />
@@ -89,20 +89,22 @@ export function ProgressRing({
 
 interface RingTicksProps {
   outerRadius: number;
-  arcFraction: number;
+  /** The number of ticks within the arc. */
+  activeCount: number;
   color: string;
   trackColor: string;
 }
 
-function RingTicks({
+/** Memoised, because the ring renders every second and its ticks rarely change. */
+const RingTicks = memo(function RingTicks({
   outerRadius,
-  arcFraction,
+  activeCount,
   color,
   trackColor,
 }: RingTicksProps) {
   return Array.from({ length: TICK_COUNT }, (_, index) => {
     const tickFraction = index / TICK_COUNT;
-    const isWithinArc = tickFraction < arcFraction;
+    const isWithinArc = index < activeCount;
     const length = index % MAJOR_TICK_INTERVAL === 0 ? 8 : 4;
     return (
       <Line
@@ -117,7 +119,7 @@ function RingTicks({
       />
     );
   });
-}
+});
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemePhaseContext, useTheme, type ColorToken } from '@/styles';
 import { PhaseGradient } from './PhaseGradient';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 interface ScreenFrameProps {
   /** Inside a `PhaseTheme`, the phase gradient covers it. */
@@ -12,24 +13,30 @@ interface ScreenFrameProps {
   edges?: ('top' | 'bottom')[];
   /** Requires the frame to start at the top of the window. */
   avoidsKeyboard?: boolean;
-  testID?: string;
   children: ReactNode;
+}
+
+/** The last `StatusBar` to mount sets the style, so a covered screen renders none. */
+function ScreenStatusBar() {
+  const { isDark } = useTheme();
+  return (
+    useIsScreenVisible() && <StatusBar style={isDark ? 'light' : 'dark'} />
+  );
 }
 
 export function ScreenFrame({
   background = 'background',
   edges = ['top', 'bottom'],
   avoidsKeyboard = false,
-  testID,
+
   children,
 }: ScreenFrameProps) {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const phase = useContext(ThemePhaseContext);
   const insets = useSafeAreaInsets();
 
   return (
     <View
-      testID={testID}
       style={[
         styles.fill,
         {
@@ -41,7 +48,7 @@ export function ScreenFrame({
         edges.includes('bottom') && { paddingBottom: insets.bottom },
       ]}
     >
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <ScreenStatusBar />
       {phase && <PhaseGradient style={StyleSheet.absoluteFill} />}
       {/* Edge-to-edge Android does not resize the window, so it needs padding as iOS does. */}
       <KeyboardAvoidingView

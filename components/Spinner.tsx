@@ -1,22 +1,23 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useTheme, type ColorToken } from '@/styles';
 
 interface SpinnerProps {
   /** Without it, the spinner is hidden from screen readers. */
   label?: string;
   color?: ColorToken;
-  size?: 'small' | 'large';
 }
 
-export function Spinner({ label, color = 'primary', size }: SpinnerProps) {
+/** `ActivityIndicator` does not translate `aria-*` props, so a view carries them. */
+export function Spinner({ label, color = 'primary' }: SpinnerProps) {
   const { colors } = useTheme();
   return (
-    <ActivityIndicator
+    <View
       accessible={Boolean(label)}
+      role="progressbar"
       aria-hidden={!label}
       aria-label={label}
-      color={colors[color]}
-      size={size}
-    />
+    >
+      <ActivityIndicator aria-hidden color={colors[color]} />
+    </View>
   );
 }

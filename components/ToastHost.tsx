@@ -22,6 +22,8 @@ function ToastBanner({ tone, toast }: ToastBannerProps) {
 
   return (
     <PressTarget
+      aria-label={toast.text1}
+      accessibilityHint={toast.text2}
       onPress={() => {
         toast.onPress();
         toast.hide();
@@ -36,7 +38,6 @@ function ToastBanner({ tone, toast }: ToastBannerProps) {
 const toastConfig: ToastConfig = {
   info: (toast) => <ToastBanner tone="info" toast={toast} />,
   success: (toast) => <ToastBanner tone="success" toast={toast} />,
-  warning: (toast) => <ToastBanner tone="warning" toast={toast} />,
   error: (toast) => <ToastBanner tone="danger" toast={toast} />,
 };
 

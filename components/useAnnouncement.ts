@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
-/** Announces `message` to screen readers when it changes. iOS has no live regions. */
+/** Announces `message` to screen readers while its screen is visible. iOS has no live regions. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const isScreenVisible = useIsScreenVisible();
   useEffect(() => {
-    if (message) {
+    if (message && isScreenVisible) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [isScreenVisible, message]);
 }

@@ -12,7 +12,7 @@ export const avatarColors = [
   { name: 'rose', fill: '#F7C6CE', initial: '#862238' },
 ] as const;
 
-export type AvatarColor = (typeof avatarColors)[number];
+type AvatarColor = (typeof avatarColors)[number];
 
 const HASH_MULTIPLIER = 31;
 const HASH_MODULUS = 1_000_003;

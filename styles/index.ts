@@ -10,7 +10,6 @@ export {
 } from './metrics';
 export {
   ThemePhaseContext,
-  themes,
   useTheme,
   type ColorToken,
   type Theme,

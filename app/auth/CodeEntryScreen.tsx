@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
+import { BackTitleBar } from '@/app/navigation/BackTitleBar';
 import type { AuthScreenProps } from '@/app/navigation/routes';
 import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
@@ -8,7 +9,6 @@ import { ErrorText } from '@/components/ErrorText';
 import { PillButton } from '@/components/PillButton';
 import { Spinner } from '@/components/Spinner';
 import { TextLink } from '@/components/TextLink';
-import { TitleBar } from '@/components/TitleBar';
 import { getErrorDetails } from '@/domain/errors';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MS } from '@/domain/limits';
 import { MINUTE_MS } from '@/domain/time';
@@ -66,19 +66,11 @@ export function CodeEntryScreen({
     });
   }
 
-  const goBack = () => navigation.goBack();
   const errorText = signIn.errorText ?? resend.errorText;
   const canRetry = isRetryable(signIn.error);
 
   return (
-    <AuthLayout
-      inputRef={inputRef}
-      titleBar={
-        <TitleBar
-          exit={{ kind: 'back', label: t('common.back'), onPress: goBack }}
-        />
-      }
-    >
+    <AuthLayout inputRef={inputRef} titleBar={<BackTitleBar />}>
       <View>
         <AppText
           role="heading"
@@ -123,7 +115,10 @@ export function CodeEntryScreen({
           isPending={resend.isPending}
           onResend={resendCode}
         />
-        <TextLink label={t('auth.code.changeEmail')} onPress={goBack} />
+        <TextLink
+          label={t('auth.code.changeEmail')}
+          onPress={() => navigation.goBack()}
+        />
       </View>
     </AuthLayout>
   );

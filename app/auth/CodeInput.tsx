@@ -60,6 +60,8 @@ export function CodeInput({ ref, code, hasError, onChange }: CodeInputProps) {
       cellCount={SIGN_IN_CODE_LENGTH}
       // The default limit would truncate a pasted code that contains spaces.
       maxLength={undefined}
+      // Android offers Paste only on an input that has a caret.
+      caretHidden={code !== ''}
       autoFocus
       inputMode="numeric"
       autoComplete="one-time-code"

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   StyleSheet,
   type TextInput,
   useWindowDimensions,
@@ -31,6 +32,12 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
     navigation.navigate('CodeEntry', request),
   );
   const inputRef = useRef<TextInput>(null);
+
+  function submitEmail() {
+    // The next screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    void requestCode.run(email);
+  }
 
   function changeEmail(text: string) {
     setEmail(text);
@@ -63,7 +70,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
             autoCorrect={false}
             returnKeyType="go"
             onChangeText={changeEmail}
-            onSubmitEditing={() => requestCode.run(email)}
+            onSubmitEditing={submitEmail}
           />
           <PillButton
             label={
@@ -72,7 +79,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
                 : t('auth.welcome.continue')
             }
             isPending={requestCode.isPending}
-            onPress={() => requestCode.run(email)}
+            onPress={submitEmail}
           />
           <ProviderButtons />
         </Card>

@@ -37,7 +37,11 @@ export function MainNavigator() {
       <ModalOverlayContext value={MICROPHONE_NOTICE}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Space" component={SpaceScreen} />
+          <Stack.Screen
+            name="Space"
+            component={SpaceScreen}
+            getId={({ params }) => params.spaceId}
+          />
           <Stack.Screen name="FriendSpaces" component={FriendSpacesScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />

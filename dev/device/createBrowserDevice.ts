@@ -127,6 +127,8 @@ export function createBrowserDevice(auth: Auth): Device {
       controls.openedSettingsCount += 1;
     },
     onLink: linkEmitter.subscribe,
+    // A browser has no hardware back button.
+    interceptBack: () => () => {},
     TimePicker: BrowserTimePicker,
     // BottomSheetTextInput throws on blur in a browser.
     SheetTextInput: TextInput,

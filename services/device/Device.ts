@@ -101,6 +101,8 @@ export interface Device {
   openSystemSettings(): Promise<void>;
   /** Fires for each link that opens the app, including the one that launched it. */
   onLink(listener: (url: string) => void): Unsubscribe;
+  /** Until unsubscribed, Android back calls `listener` instead of navigating. */
+  interceptBack(listener: () => void): Unsubscribe;
   /** A compact control that shows a time and opens the system picker. */
   TimePicker: ComponentType<TimePickerProps>;
   /** A text input that moves its bottom sheet above the keyboard. */

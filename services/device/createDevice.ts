@@ -7,6 +7,7 @@ import { createLinkEmitter } from './createLinkEmitter';
 import { createLocalNotifications } from './createLocalNotifications';
 import { createOnlineSignal } from './createOnlineSignal';
 import type { Device, SignInProvider } from './Device';
+import { interceptBack } from './interceptBack';
 import { IosTimePicker } from './IosTimePicker';
 import { microphonePermission } from './microphonePermission';
 import { playHaptic } from './playHaptic';
@@ -34,6 +35,7 @@ export function createDevice(signInProviders: SignInProvider[]): Device {
     shareText: async (message) => void (await Share.share({ message })),
     openSystemSettings: () => Linking.openSettings(),
     onLink: createLinkEmitter().subscribe,
+    interceptBack,
     TimePicker: isIos ? IosTimePicker : AndroidTimePicker,
     SheetTextInput: BottomSheetTextInput,
   };

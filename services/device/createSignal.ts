@@ -1,7 +1,7 @@
 import { createEmitter } from '@/services/emitter';
 import type { DeviceSignal } from './Device';
 
-export interface WritableSignal extends DeviceSignal {
+interface WritableSignal extends DeviceSignal {
   setValue(value: boolean): void;
 }
 

@@ -1,5 +1,6 @@
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
+import { interceptBack } from '@/services/device/interceptBack';
 import { createEmitter } from '@/services/emitter';
 
 function createSignal(initialValue) {
@@ -81,6 +82,7 @@ export function createFakeDevice({
     openSystemSettings: jest.fn(async () => {}),
     onLink: links.subscribe,
     openLink: links.emit,
+    interceptBack,
     TimePicker,
     SheetTextInput: TextInput,
   };

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { SECOND_MS } from '@/domain/time';
+import { installAndroidBack } from '@/test/fakes/androidBack';
 import {
   enterText,
   getButton,
@@ -172,11 +173,24 @@ test('a typed goal is still there after closing and reopening', async () => {
 });
 
 test('Android back closes the sheet and stays on the call screen', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = installAndroidBack();
   await renderSheet();
-  const [, handleBack] = addListener.mock.lastCall;
 
-  await applyChange(handleBack);
+  await pressBack();
+
+  expectSheetClosed();
+  expect(getButton('Mute')).toBeOnTheScreen();
+});
+
+test('the iOS back swipe closes the sheet and stays on the call screen', async () => {
+  await renderSheet();
+  const callScreen = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1);
+
+  await applyChange(() =>
+    callScreen.props.onNativeDismissCancelled({
+      nativeEvent: { dismissCount: 1 },
+    }),
+  );
 
   expectSheetClosed();
   expect(getButton('Mute')).toBeOnTheScreen();

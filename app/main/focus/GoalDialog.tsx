@@ -28,6 +28,7 @@ export function GoalDialog({ isVisible, goal, onClose }: GoalDialogProps) {
     <ModalFrame
       isVisible={isVisible}
       label={t('focus.goal.dialogTitle')}
+      hasInput
       onClose={onClose}
     >
       <ConfirmPanel

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { PillButton } from '@/components/PillButton';
 import type { Contact } from '@/domain/models';
-import { useAction } from '@/hooks/useAction';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useUserStores } from '@/hooks/useStores';
 import { SubScreenFrame } from '../settings/SubScreenFrame';
 import { EmptyContactList } from './EmptyContactList';
@@ -35,8 +34,9 @@ export function BlockedUsersScreen() {
 function BlockedUserRow({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const { social } = useUserStores();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const unblock = useAction(() => social.unblockUser(contact.userId));
+  const { openDialog, dialogProps } = useConfirmation(() =>
+    social.unblockUser(contact.userId),
+  );
   const displayName = contact.displayName || t('friends.blocked.unnamed');
 
   return (
@@ -47,22 +47,14 @@ function BlockedUserRow({ contact }: { contact: Contact }) {
           accessibilityHint={displayName}
           variant="muted"
           size="small"
-          onPress={() => {
-            unblock.clearError();
-            setIsConfirming(true);
-          }}
+          onPress={openDialog}
         />
       </PersonActionsRow>
       <ConfirmDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         title={t('friends.blocked.unblockTitle', { name: displayName })}
         message={t('friends.blocked.unblockMessage')}
         confirmLabel={t('friends.blocked.unblock')}
-        cancelLabel={t('common.cancel')}
-        isPending={unblock.isPending}
-        errorMessage={unblock.errorText}
-        onConfirm={() => unblock.run()}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

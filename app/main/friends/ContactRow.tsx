@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { openSpace } from '@/app/navigation/openSpace';
 import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
@@ -73,10 +74,7 @@ export const ContactRow = memo(function ContactRow({
               </View>
             )
           }
-          onPress={
-            space &&
-            (() => navigation.navigate('Space', { spaceId: space.spaceId }))
-          }
+          onPress={space && (() => openSpace(navigation, space.spaceId))}
         />
       </View>
       <View style={styles.menuButton}>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AppError } from '@/domain/errors';
 import { MAX_FRIENDSHIP_COUNT } from '@/domain/limits';
+import { installAndroidBack } from '@/test/fakes/androidBack';
 import {
   enterText,
   getButton,
@@ -211,4 +212,14 @@ describe('friend list', () => {
 
     expect(screen.getByText('Can’t load this list')).toBeOnTheScreen();
   });
+});
+
+test('Android back closes the search and stays on Friends', async () => {
+  const pressBack = installAndroidBack();
+  await renderFriends({ contacts: [buildContact('Mio')] });
+  await pressButton('Search friends');
+
+  await pressBack();
+
+  expect(screen.getByLabelText(CODE_FIELD)).toBeOnTheScreen();
 });

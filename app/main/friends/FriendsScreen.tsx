@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '@/app/main/OfflineBanner';
+import { BackInterceptor } from '@/app/navigation/BackInterceptor';
 import type { TabScreenProps } from '@/app/navigation/routes';
-import { Banner } from '@/components/Banner';
 import { LargeTitleBar } from '@/components/LargeTitleBar';
 import { RoundButton } from '@/components/RoundButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
@@ -65,6 +66,7 @@ export function FriendsScreen({ route }: TabScreenProps<'Friends'>) {
           />
         </View>
         <ContactList contacts={matches} query={query} />
+        <BackInterceptor onBack={endSearch} />
       </ScreenFrame>
     );
   }
@@ -92,12 +94,7 @@ export function FriendsScreen({ route }: TabScreenProps<'Friends'>) {
         header={
           <View style={styles.header}>
             {!isOnline && (
-              <Banner
-                tone="warning"
-                icon="cloud-offline-outline"
-                title={t('common.offline.title')}
-                message={t('friends.offlineMessage')}
-              />
+              <OfflineBanner message={t('friends.offlineMessage')} />
             )}
             <FriendCodeCard />
             <AddFriendField

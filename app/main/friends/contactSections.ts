@@ -2,7 +2,7 @@ import type { Contact, Space } from '@/domain/models';
 
 const SECTION_RELATIONS = ['incoming', 'outgoing', 'friend'] as const;
 
-export interface ContactSection {
+interface ContactSection {
   key: (typeof SECTION_RELATIONS)[number];
   data: Contact[];
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { openSpace } from '@/app/navigation/openSpace';
 import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { PillButton } from '@/components/PillButton';
 import { useEnterSpace } from '@/hooks/useEnterSpace';
@@ -20,7 +21,7 @@ export function EnterButton({ spaceId, spaceTitle }: EnterButtonProps) {
 
   function handlePress() {
     if (!isPresent) void enterSpace.run();
-    navigation.navigate('Space', { spaceId });
+    openSpace(navigation, spaceId);
   }
 
   return (

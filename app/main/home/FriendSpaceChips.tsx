@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { openSpace } from '@/app/navigation/openSpace';
 import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
@@ -18,7 +19,7 @@ const SpaceChip = memo(function SpaceChip({ space }: { space: Space }) {
   const navigation = useMainNavigation();
   const { spaceId, type, name, owner } = space;
   return (
-    <PressTarget onPress={() => navigation.navigate('Space', { spaceId })}>
+    <PressTarget onPress={() => openSpace(navigation, spaceId)}>
       <Card isPadded={false} style={styles.chip}>
         <Avatar user={owner} size={avatarSizes.stack} />
         <View style={styles.text}>

@@ -1,11 +1,10 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { MainScreenProps } from '@/app/navigation/routes';
+import { BackTitleBar } from '@/app/navigation/BackTitleBar';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { SearchField } from '@/components/SearchField';
 import { StatusMessage } from '@/components/StatusMessage';
-import { TitleBar } from '@/components/TitleBar';
 import type { Space } from '@/domain/models';
 import { useSearch } from '@/hooks/useSearch';
 import { useSpaceTitle } from '@/hooks/useSpaceTitle';
@@ -15,9 +14,7 @@ import { GroupedSpace } from './GroupedSpace';
 import { useIsStale } from './useIsStale';
 import { useSpaceGroups } from './useSpaceGroups';
 
-export function FriendSpacesScreen({
-  navigation,
-}: MainScreenProps<'FriendSpaces'>) {
+export function FriendSpacesScreen() {
   const { t } = useTranslation();
   const { working, vacant } = useSpaceGroups();
   const isStale = useIsStale();
@@ -32,14 +29,7 @@ export function FriendSpacesScreen({
 
   return (
     <ScreenFrame avoidsKeyboard>
-      <TitleBar
-        title={t('home.sections.friends')}
-        exit={{
-          kind: 'back',
-          label: t('common.back'),
-          onPress: () => navigation.goBack(),
-        }}
-      />
+      <BackTitleBar title={t('home.sections.friends')} />
       <ConnectionBanner />
       <View style={styles.search}>
         <SearchField

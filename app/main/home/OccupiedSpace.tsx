@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { openSpace } from '@/app/navigation/openSpace';
 import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { AppText } from '@/components/AppText';
 import { AvatarStack } from '@/components/AvatarStack';
@@ -42,7 +43,7 @@ export const OccupiedSpace = memo(function OccupiedSpace({
     <View>
       <PressTarget
         style={styles.content}
-        onPress={() => navigation.navigate('Space', { spaceId })}
+        onPress={() => openSpace(navigation, spaceId)}
       >
         <View style={styles.header}>
           <View style={styles.titles}>

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openSpace } from '@/app/navigation/openSpace';
 import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { Avatar } from '@/components/Avatar';
 import { IconTile } from '@/components/IconTile';
@@ -44,7 +45,7 @@ export const SpaceRow = memo(function SpaceRow({ space }: { space: Space }) {
       }
       value={formatOccupancy(space)}
       hasChevron
-      onPress={() => navigation.navigate('Space', { spaceId: space.spaceId })}
+      onPress={() => openSpace(navigation, space.spaceId)}
     />
   );
 });

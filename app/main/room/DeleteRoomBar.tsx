@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { PillButton } from '@/components/PillButton';
 import type { Space } from '@/domain/models';
-import { useAction } from '@/hooks/useAction';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useUserStores } from '@/hooks/useStores';
 import { spacing, useTheme } from '@/styles';
 
@@ -19,10 +18,8 @@ export function DeleteRoomBar({ room, onDeleted }: DeleteRoomBarProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { social } = useUserStores();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deleteRoom = useAction(async () => {
+  const { openDialog, dialogProps } = useConfirmation(async () => {
     await social.deleteRoom(room.spaceId);
-    setIsConfirming(false);
     onDeleted();
   });
 
@@ -41,22 +38,14 @@ export function DeleteRoomBar({ room, onDeleted }: DeleteRoomBarProps) {
         label={t('room.delete.action')}
         icon="trash-outline"
         variant="dangerSoft"
-        onPress={() => {
-          deleteRoom.clearError();
-          setIsConfirming(true);
-        }}
+        onPress={openDialog}
       />
       <ConfirmDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         title={t('room.delete.title', { name: room.name })}
         message={t('room.delete.message')}
         confirmLabel={t('room.delete.confirm')}
-        cancelLabel={t('common.cancel')}
         isDestructive
-        isPending={deleteRoom.isPending}
-        errorMessage={deleteRoom.errorText}
-        onConfirm={() => deleteRoom.run()}
-        onCancel={() => setIsConfirming(false)}
       />
     </View>
   );

@@ -113,6 +113,7 @@ export function RoomEditorScreen({
         initialNumToRender={12}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
         ListEmptyComponent={<NoFriendOptions hasFriends={hasFriends} />}

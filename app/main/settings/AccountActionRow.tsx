@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import type { IconName } from '@/components/Icon';
 import { SettingsRow } from '@/components/SettingsRow';
-import { useAction } from '@/hooks/useAction';
+import { useConfirmation } from '@/hooks/useConfirmation';
 
 interface AccountActionRowProps {
   icon: IconName;
@@ -23,8 +22,7 @@ export function AccountActionRow({
   ...texts
 }: AccountActionRowProps) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const action = useAction(perform);
+  const { openDialog, dialogProps } = useConfirmation(perform);
 
   return (
     <>
@@ -32,21 +30,13 @@ export function AccountActionRow({
         icon={icon}
         title={label}
         isDestructive={isDestructive}
-        onPress={() => {
-          action.clearError();
-          setIsConfirming(true);
-        }}
+        onPress={openDialog}
       />
       <ConfirmDialog
         {...texts}
-        isVisible={isConfirming}
-        confirmLabel={action.error ? t('common.tryAgain') : label}
-        cancelLabel={t('common.cancel')}
+        {...dialogProps}
+        confirmLabel={dialogProps.errorMessage ? t('common.tryAgain') : label}
         isDestructive={isDestructive}
-        isPending={action.isPending}
-        errorMessage={action.errorText}
-        onConfirm={() => action.run()}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
+import { OfflineBanner } from '@/app/main/OfflineBanner';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { useIsOnline } from '@/hooks/useStores';
 
@@ -9,11 +9,6 @@ export function PendingAlertSettings() {
   return useIsOnline() ? (
     <SkeletonRows label={t('common.loading')} />
   ) : (
-    <Banner
-      tone="warning"
-      icon="cloud-offline-outline"
-      title={t('common.offline.title')}
-      message={t('settings.alerts.offlineMessage')}
-    />
+    <OfflineBanner message={t('settings.alerts.offlineMessage')} />
   );
 }

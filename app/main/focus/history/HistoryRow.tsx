@@ -34,6 +34,8 @@ export function HistoryRow({ record, timeRange, duration }: HistoryRowProps) {
       {Boolean(goal) && (
         <View style={styles.goal}>
           <View
+            // A layout-only view is flattened, together with its label.
+            collapsable={false}
             role="img"
             aria-label={t(goalDone ? 'history.goalDone' : 'history.goalOpen')}
           >

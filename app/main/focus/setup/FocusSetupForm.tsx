@@ -48,6 +48,8 @@ export function FocusSetupForm({ goalDraft, onClose }: FocusSetupFormProps) {
     <View
       role="dialog"
       aria-modal
+      // React Native's View ignores `aria-modal`.
+      accessibilityViewIsModal
       aria-label={t('focus.setup.title')}
       onAccessibilityEscape={onClose}
       style={styles.form}

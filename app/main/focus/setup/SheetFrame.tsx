@@ -12,6 +12,8 @@ import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { radii, spacing, useTheme } from '@/styles';
 
 const EXIT_DURATION_MS = 150;
+/** Android back dispatches GO_BACK, and the iOS edge swipe dispatches POP. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 // The library's own backdrop, background and handle are screen reader
 // elements with English labels. The content has a Close button instead.
@@ -70,7 +72,8 @@ export function SheetFrame({
 
   usePreventRemove(true, ({ data }) => {
     onClose();
-    if (data.action.type !== 'GO_BACK') navigation.dispatch(data.action);
+    if (!BACK_ACTION_TYPES.includes(data.action.type))
+      navigation.dispatch(data.action);
   });
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { openSpace } from '@/app/navigation/openSpace';
 import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -42,7 +43,7 @@ export function BarFrame({
       <PressTarget
         accessibilityHint={t('space.bar.openHint')}
         style={styles.target}
-        onPress={() => navigation.navigate('Space', { spaceId })}
+        onPress={() => openSpace(navigation, spaceId)}
       >
         <View aria-hidden style={styles.icon}>
           {icon}

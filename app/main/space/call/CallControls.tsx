@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import type { RunningPhase } from '@/domain/runningPhase';
-import { useAction } from '@/hooks/useAction';
+import { useConfirmation } from '@/hooks/useConfirmation';
 import { useAudio, useCall, useDevice, useFocus } from '@/hooks/useStores';
 import { spacing } from '@/styles';
 import { useLeaveButton, useMuteButton } from '../useCallButtons';
@@ -19,11 +18,7 @@ interface CallControlsProps {
 function StopFocusControl({ disabled }: { disabled: boolean }) {
   const { t } = useTranslation();
   const stopFocus = useFocus((state) => state.stopFocus);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const stop = useAction(async () => {
-    await stopFocus();
-    setIsConfirming(false);
-  });
+  const { openDialog, dialogProps } = useConfirmation(stopFocus);
   return (
     <>
       <CallControl
@@ -31,22 +26,15 @@ function StopFocusControl({ disabled }: { disabled: boolean }) {
         icon="stop"
         variant="surface"
         disabled={disabled}
-        onPress={() => {
-          stop.clearError();
-          setIsConfirming(true);
-        }}
+        onPress={openDialog}
       />
       <ConfirmDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         title={t('space.stopFocus.title')}
         message={t('space.stopFocus.message')}
         confirmLabel={t('space.controls.stopFocus')}
         cancelLabel={t('space.stopFocus.cancel')}
         isDestructive
-        isPending={stop.isPending}
-        errorMessage={stop.errorText}
-        onConfirm={() => void stop.run()}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FocusCard } from '@/app/main/focus/FocusCard';
-import { useMainNavigation } from '@/app/navigation/useMainNavigation';
+import { OfflineBanner } from '@/app/main/OfflineBanner';
+import { BackTitleBar } from '@/app/navigation/BackTitleBar';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -13,7 +14,6 @@ import { ScreenScroll } from '@/components/ScreenScroll';
 import { SectionHeading } from '@/components/SectionHeading';
 import { StatusMessage } from '@/components/StatusMessage';
 import { TextLink } from '@/components/TextLink';
-import { TitleBar } from '@/components/TitleBar';
 import { VerandaIllustration } from '@/components/VerandaIllustration';
 import type { Participant, Space } from '@/domain/models';
 import { useRunningPhase } from '@/hooks/useServerTime';
@@ -83,7 +83,6 @@ function SpaceHeading({ space }: { space: Space }) {
 /** A space that the user may enter but is not in. */
 export function SpaceDetail({ space, participants }: SpaceDetailProps) {
   const { t } = useTranslation();
-  const navigation = useMainNavigation();
   const isOnline = useIsOnline();
   const { height } = useWindowDimensions();
   const { share, edit } = useSpaceActions(space);
@@ -97,12 +96,7 @@ export function SpaceDetail({ space, participants }: SpaceDetailProps) {
 
   return (
     <ScreenFrame>
-      <TitleBar
-        exit={{
-          kind: 'back',
-          label: t('common.back'),
-          onPress: () => navigation.goBack(),
-        }}
+      <BackTitleBar
         trailing={
           <View style={styles.actions}>
             {edit && <TextLink variant="body" {...edit} />}
@@ -120,10 +114,7 @@ export function SpaceDetail({ space, participants }: SpaceDetailProps) {
           />
         )}
         {!isOnline && (
-          <Banner
-            tone="warning"
-            icon="cloud-offline-outline"
-            title={t('common.offline.title')}
+          <OfflineBanner
             message={t('common.offline.message')}
             style={styles.section}
           />

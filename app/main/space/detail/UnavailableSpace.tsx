@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { BackTitleBar } from '@/app/navigation/BackTitleBar';
 import { useMainNavigation } from '@/app/navigation/useMainNavigation';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenScroll } from '@/components/ScreenScroll';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { StatusMessage } from '@/components/StatusMessage';
-import { TitleBar } from '@/components/TitleBar';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useCall, useIsOnline, useSpaces } from '@/hooks/useStores';
 import { sizes } from '@/styles';
@@ -59,13 +59,7 @@ export function UnavailableSpace(props: UnavailableSpaceProps) {
 
   return (
     <ScreenFrame>
-      <TitleBar
-        exit={{
-          kind: 'back',
-          label: t('common.back'),
-          onPress: () => navigation.goBack(),
-        }}
-      />
+      <BackTitleBar />
       <ScreenScroll contentContainerStyle={explanation && styles.centered}>
         {explanation ? (
           <StatusMessage

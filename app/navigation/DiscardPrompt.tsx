@@ -1,21 +1,30 @@
 import {
+  useRoute,
   type NavigationAction,
-  useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useMainNavigation } from './useMainNavigation';
 
 /** While `hasChanges`, asks before any navigation removes the enclosing screen. */
 export function DiscardPrompt({ hasChanges }: { hasChanges: boolean }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useMainNavigation();
+  const { key } = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
+  /** A link may have pushed other screens, which would hide the dialog. */
+  function popCoveringScreens() {
+    const { routes } = navigation.getState();
+    const coveringCount =
+      routes.length - 1 - routes.findIndex((route) => route.key === key);
+    if (coveringCount > 0) navigation.pop(coveringCount);
+  }
+
   usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
+    popCoveringScreens();
     setBlockedAction(data.action);
   });
 

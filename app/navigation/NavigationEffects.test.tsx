@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 import { Modal } from 'react-native';
-import { getButton, pressButton } from '@/test/fakes/interactions';
+import { enterText, getButton, pressButton } from '@/test/fakes/interactions';
 import {
   buildContact,
   buildFocusSession,
@@ -110,6 +110,18 @@ describe('links', () => {
 
     const modals = screen.UNSAFE_getAllByType(Modal);
     expect(modals.filter(({ props }) => props.visible)).toHaveLength(0);
+  });
+
+  test('leaving a space that a link opened over an editor asks about its changes', async () => {
+    const { device } = await renderApp({ spaces });
+    await pressButton('New Room');
+    await enterText('Name', 'Thesis');
+    await applyChange(() => device.openLink(ROOM_LINK));
+    await pressButton('Enter');
+
+    await pressButton('Minimise');
+
+    expectHeading('Discard your changes?');
   });
 
   test('a covered screen does not style the status bar', async () => {

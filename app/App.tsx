@@ -1,3 +1,5 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import { useState } from 'react';
 import type { AppDependencies } from '@/services/dependencies';
 import { createBackend } from '@/services/firebase/createBackend';
@@ -19,6 +21,8 @@ function getStores({ firebase, ...adapters }: AppDependencies): AppStores {
 }
 
 export function App({ dependencies }: { dependencies: AppDependencies }) {
+  // Loads during the launch screen. Otherwise the first screen's icons appear late.
+  useFonts(Ionicons.font);
   const [stores] = useState(() => getStores(dependencies));
   return <AppRoot stores={stores} />;
 }

@@ -11,7 +11,7 @@ import type { PickedAvatar } from './Device';
 const JPEG_QUALITIES = [0.85, 0.65, 0.4, 0.2];
 const MAX_BASE64_LENGTH = Math.floor(MAX_AVATAR_BYTES / 3) * 4;
 
-async function renderCentreSquare(uri: string): Promise<ImageRef> {
+async function renderCenterSquare(uri: string): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(uri);
   // The decoded image is upright; the picker's size may precede EXIF rotation.
   const { width, height } = await context.renderAsync();
@@ -49,7 +49,7 @@ export async function pickAvatar(): Promise<PickedAvatar | null> {
       aspect: [1, 1],
     });
     const uri = assets?.[0]?.uri;
-    return uri ? await encodeJpeg(await renderCentreSquare(uri)) : null;
+    return uri ? await encodeJpeg(await renderCenterSquare(uri)) : null;
   } catch (error) {
     throw new AppError(
       { reason: 'invalid-input', issue: 'avatar-invalid' },

@@ -6,7 +6,7 @@ import { type ColorToken, radii, useTheme } from '@/styles';
 
 /** A session without an end shows this many cycles at a time. */
 export const ENDLESS_CYCLE_COUNT = 4;
-const MAX_SPACIOUS_CYCLE_COUNT = 6;
+const MAX_CYCLE_COUNT_FOR_WIDE_GAPS = 6;
 
 interface SegmentProps {
   durationMs: number;
@@ -47,7 +47,7 @@ export function CycleTimeline({ settings, elapsedMs }: CycleTimelineProps) {
   const workMs = getPhaseDurationMs(settings, 'work');
   const visibleMs = cycleCount * cycleMs;
   const isEndless = settings.cycles === null;
-  const isDense = cycleCount > MAX_SPACIOUS_CYCLE_COUNT;
+  const isDense = cycleCount > MAX_CYCLE_COUNT_FOR_WIDE_GAPS;
   const filledMs =
     isEndless && elapsedMs !== undefined
       ? elapsedMs % visibleMs

@@ -26,7 +26,7 @@ export function useGoalDraft(savedGoal: string) {
   /** Returns false for invalid text. Does not await the write, which stays pending offline. */
   function save(): boolean {
     try {
-      // Saving an unchanged goal would clear its tick.
+      // Saving an unchanged goal would reset `goalDone`.
       if (parseInput(goalSchema, text) !== savedGoal) {
         setGoal(text).catch((error: unknown) => {
           setEditedText(text);

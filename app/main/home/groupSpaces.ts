@@ -18,7 +18,7 @@ function getOwnRank(space: Space): number {
   return isOccupied(space) ? 1 : 2;
 }
 
-/** Omits deleted spaces. Occupant counts do not affect the order, so cards stay under a finger. */
+/** Omits deleted spaces. Occupant counts do not affect the order, so a card does not move during a tap. */
 export function groupSpaces(spaces: Space[], userId: string): SpaceGroups {
   const liveSpaces = spaces
     .filter((space) => !space.isDeleted)

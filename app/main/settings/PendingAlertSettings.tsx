@@ -3,7 +3,7 @@ import { OfflineBanner } from '@/app/main/OfflineBanner';
 import { SkeletonRows } from '@/components/SkeletonRows';
 import { useIsOnline } from '@/hooks/useStores';
 
-/** Stands in for the alert settings until they load. They are not stored on the device. */
+/** A placeholder for the alert settings until they load. They are not stored on the device. */
 export function PendingAlertSettings() {
   const { t } = useTranslation();
   return useIsOnline() ? (

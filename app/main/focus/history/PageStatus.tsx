@@ -9,7 +9,7 @@ import { formatError } from '@/locales/formatError';
 import { spacing } from '@/styles';
 import type { History } from './useHistoryDays';
 
-/** Stands in for a page of `history` that has not arrived. */
+/** A placeholder for a page of `history` that has not arrived. */
 export function PageStatus({ history }: { history: History }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -10,7 +10,7 @@ import { useHistoryFormat } from './useHistoryFormat';
 
 const MAX_BAR_HEIGHT = 120;
 const MIN_BAR_HEIGHT = 3;
-/** The lowest value that fills the chart, so that a few minutes look like few. */
+/** The lowest value that fills the chart, so that a small total gets a short bar. */
 const MIN_SCALE_MINUTES = 60;
 /** Seven columns must fit a 320-point screen. */
 const MAX_LABEL_FONT_SCALE = 1.2;

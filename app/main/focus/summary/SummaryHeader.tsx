@@ -16,7 +16,7 @@ import { useFocus, useProfile } from '@/hooks/useStores';
 import { radii, spacing } from '@/styles';
 import { useRecordText } from '../history/useRecordText';
 
-/** Keeps the medal clear of the microphone notice, which usually appears with the summary. */
+/** Keeps the status icon clear of the microphone notice, which usually appears with the summary. */
 const NOTICE_CLEARANCE = 60;
 
 interface SummaryHeaderProps {
@@ -46,16 +46,19 @@ export function SummaryHeader({ session, record }: SummaryHeaderProps) {
     start: formatShortTime(startedAtMs),
     end: formatShortTime(endedAtMs),
   });
-  const stopper = record?.companions.find((each) => each.userId === stoppedBy);
+  const stoppingUser = record?.companions.find(
+    (companion) => companion.userId === stoppedBy,
+  );
   const attribution =
     stoppedBy === userId
       ? t('focus.summary.stoppedByYou')
-      : stopper && t('focus.summary.stoppedBy', { name: stopper.displayName });
+      : stoppingUser &&
+        t('focus.summary.stoppedBy', { name: stoppingUser.displayName });
 
   return (
     <Animated.View style={[styles.header, clearanceStyle]}>
       <Animated.View entering={ZoomIn}>
-        <PhaseGradient style={styles.medal}>
+        <PhaseGradient style={styles.statusIcon}>
           <ProgressRing size={64} strokeWidth={4} fraction={completedFraction}>
             <Icon
               name={isFinished ? 'checkmark-outline' : 'stop'}
@@ -87,5 +90,9 @@ export function SummaryHeader({ session, record }: SummaryHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: 2 },
-  medal: { marginBottom: spacing.sm, padding: 8, borderRadius: radii.full },
+  statusIcon: {
+    marginBottom: spacing.sm,
+    padding: 8,
+    borderRadius: radii.full,
+  },
 });

@@ -29,7 +29,7 @@ export function ReconnectingBanner() {
   );
 }
 
-/** Explains why the user cannot be heard, and offers the remedy. */
+/** Explains why the user cannot be heard, with an action that corrects it. */
 export function AudioBanners() {
   const { t } = useTranslation();
   const device = useDevice();

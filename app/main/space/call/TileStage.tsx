@@ -62,7 +62,7 @@ export function TileStage({
 }: StageProps & { space: Space }) {
   const participants = [self, ...peers];
   const { length: count } = participants;
-  const { columnCount, avatarSize, hasSpareCell } = getTileLayout(count, area);
+  const { columnCount, avatarSize, hasEmptyCell } = getTileLayout(count, area);
   const variant = count <= MAX_WIDE_TILE_COUNT ? 'wide' : 'narrow';
   return (
     <>
@@ -76,7 +76,7 @@ export function TileStage({
             onPress={onParticipantPress}
           />
         ))}
-        {hasSpareCell && (
+        {hasEmptyCell && (
           <OpenSeatsTile
             count={space.capacity - count}
             variant={variant}

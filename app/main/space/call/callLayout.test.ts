@@ -31,8 +31,8 @@ test.each([
   [5, true],
   [6, false],
   [20, false],
-])('with %i participants, hasSpareCell is %s', (count, hasSpareCell) => {
-  expect(getTileLayout(count, LARGE_AREA)).toMatchObject({ hasSpareCell });
+])('with %i participants, hasEmptyCell is %s', (count, hasEmptyCell) => {
+  expect(getTileLayout(count, LARGE_AREA)).toMatchObject({ hasEmptyCell });
 });
 
 test.each([

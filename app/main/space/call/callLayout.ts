@@ -10,7 +10,7 @@ const AVATAR_SIZES = [HERO_AVATAR_SIZE, avatarSizes.tile, avatarSizes.profile];
 /** The largest share of a tile that its avatar may take. */
 const AVATAR_TO_TILE_RATIO = { width: 0.68, height: 0.5 };
 /** The waiting card takes the rest. */
-const LONE_TILE_HEIGHT_RATIO = 0.38;
+const SINGLE_TILE_HEIGHT_RATIO = 0.38;
 
 export interface Size {
   width: number;
@@ -28,7 +28,7 @@ export function getTileLayout(participantCount: number, area: Size) {
   const columnCount = getColumnCount(participantCount);
   const tileHeight =
     participantCount === 1
-      ? area.height * LONE_TILE_HEIGHT_RATIO
+      ? area.height * SINGLE_TILE_HEIGHT_RATIO
       : area.height / Math.ceil(participantCount / columnCount);
   const maxAvatarSize = Math.min(
     (area.width / columnCount) * AVATAR_TO_TILE_RATIO.width,
@@ -39,7 +39,7 @@ export function getTileLayout(participantCount: number, area: Size) {
     columnCount,
     avatarSize:
       AVATAR_SIZES.find((size) => size <= maxAvatarSize) ?? avatarSizes.grid,
-    hasSpareCell: participantCount % columnCount !== 0,
+    hasEmptyCell: participantCount % columnCount !== 0,
   };
 }
 

@@ -89,7 +89,7 @@ export function EnterFooter(props: EnterFooterProps) {
           <AppText variant="subhead" color="textSecondary">
             {t('space.entering')}
           </AppText>
-          {/* During another call there is no way back: the request replaces that entry. */}
+          {/* During another call the request cannot be cancelled, because it replaces that entry. */}
           {status === 'entering' && (
             <TextLink label={t('common.cancel')} onPress={() => void leave()} />
           )}

@@ -6,13 +6,14 @@ import {
   Timestamp,
   where,
   writeBatch,
+  type DocumentReference,
   type Firestore,
   type FirestoreError,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import type { CallTokenClaims } from '@/domain/callToken';
 import type { PresenceDocument, SignalDocument } from '@/domain/documents';
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { Peer, PeerAddress } from './engineProtocol';
 import {
   decodeSignalPayload,
@@ -23,6 +24,8 @@ import {
 import { selectPeers } from './selectPeers';
 
 const SIGNAL_TTL_MS = 5 * MINUTE_MS;
+/** Writes are sent in order, so an immediate deletion would delay the reply by a round trip. */
+const DELETION_DELAY_MS = SECOND_MS;
 
 export interface SignallingListeners {
   /** Called on change. Empty while the local entry has no presence row. */
@@ -56,6 +59,8 @@ export function openFirestoreSignalling(
   let peers: Peer[] = [];
   let ownRow: PresenceDocument<Timestamp> | undefined;
   let sequence = 0;
+  const pendingDeletions: DocumentReference[] = [];
+  let deletionTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setPeers(nextPeers: Peer[]) {
     if (JSON.stringify(nextPeers) === JSON.stringify(peers)) return;
@@ -91,20 +96,28 @@ export function openFirestoreSignalling(
     inbox = [];
   }
 
+  function deleteReceivedSignals() {
+    clearTimeout(deletionTimer);
+    if (pendingDeletions.length === 0) return;
+    const batch = writeBatch(firestore);
+    for (const reference of pendingDeletions.splice(0)) batch.delete(reference);
+    batch.commit().catch(handleError);
+  }
+
   function handleSignals(snapshot: QuerySnapshot) {
     const documents = snapshot.docs.filter(({ id }) => !receivedIds.has(id));
     if (documents.length === 0) return;
-    const deletions = writeBatch(firestore);
     for (const document of documents) {
       receivedIds.add(document.id);
-      deletions.delete(document.ref);
+      pendingDeletions.push(document.ref);
       const data = document.data() as SignalDocument<Timestamp>;
       const payload = decodeSignalPayload(data.payload);
       const sender = { userId: data.senderId, entryId: data.senderEntryId };
       if (payload) inbox.push({ ...payload, sender });
     }
     deliverInbox();
-    deletions.commit().catch(handleError);
+    clearTimeout(deletionTimer);
+    deletionTimer = setTimeout(deleteReceivedSignals, DELETION_DELAY_MS);
   }
 
   function handleError(error: FirestoreError) {
@@ -152,6 +165,9 @@ export function openFirestoreSignalling(
       };
       addDoc(signals, document).catch(handleError);
     },
-    close: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+    close() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      deleteReceivedSignals();
+    },
   };
 }

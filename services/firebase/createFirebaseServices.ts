@@ -1,6 +1,10 @@
 import type { FirebaseApp } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '@/domain/callables';
 import type { FirebaseServices } from './FirebaseServices';
@@ -11,7 +15,12 @@ export function createFirebaseServices(
 ): FirebaseServices {
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, {
+      // By default, documents without a listener stay in memory until they reach 40 MB.
+      localCache: memoryLocalCache({
+        garbageCollector: memoryEagerGarbageCollector(),
+      }),
+    }),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

@@ -32,7 +32,7 @@ export function installAudioProbe() {
   const AUDIBLE_DB = -60;
   const TONE_STEP_HZ = 100;
 
-  const connections: RTCPeerConnection[] = [];
+  const connections = new Set<RTCPeerConnection>();
   const capturedTracks: MediaStreamTrack[] = [];
   const analysers = new WeakMap<MediaStream, AnalyserNode>();
   let firstHeardAtMs: Record<number, number> = {};
@@ -46,7 +46,11 @@ export function installAudioProbe() {
   window.RTCPeerConnection = class extends RTCPeerConnection {
     constructor(configuration?: RTCConfiguration) {
       super(configuration);
-      connections.push(this);
+      connections.add(this);
+    }
+    close() {
+      connections.delete(this);
+      super.close();
     }
     setRemoteDescription({ type, sdp = '' }: RTCSessionDescriptionInit) {
       const lines = sdp
@@ -108,9 +112,7 @@ export function installAudioProbe() {
     getCaptureStates: () => capturedTracks.map((track) => track.readyState),
     async getStats(type) {
       const reports = await Promise.all(
-        connections
-          .filter(({ signalingState }) => signalingState !== 'closed')
-          .map((connection) => connection.getStats()),
+        [...connections].map((connection) => connection.getStats()),
       );
       return reports
         .flatMap((report) => [...report.values()])

@@ -10,9 +10,7 @@ async function getSignalCount(spaceId) {
   return (await getSpaceRef(spaceId).collection('signals').get()).size;
 }
 
-test('acceptance check 3: drop-in call, with real audio', async ({
-  openClients,
-}) => {
+test('check 3: drop-in call, with real audio', async ({ openClients }) => {
   const [aya, ben] = await openClients(2);
   await enterInOrder([aya, ben]);
 

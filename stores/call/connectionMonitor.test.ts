@@ -69,6 +69,21 @@ test('Firestore is restarted once heartbeats succeed again', async () => {
   expect(app.backend.database.restartNetwork).toHaveBeenCalledTimes(1);
 });
 
+test('Firestore is restarted when a heartbeat does not reach the presence listener', async () => {
+  const { backend } = await startCall();
+  backend.handlers.heartbeat.mockImplementation(() => ({
+    serverTimeMs: Date.now(),
+  }));
+  await advanceTime(25 * SECOND_MS);
+  expect(backend.database.restartNetwork).toHaveBeenCalledTimes(1);
+});
+
+test('Firestore is not restarted during a healthy call', async () => {
+  const { backend } = await startCall();
+  await advanceTime(5 * MINUTE_MS);
+  expect(backend.database.restartNetwork).not.toHaveBeenCalled();
+});
+
 test('a not-present refusal ends the call', async () => {
   const app = await startCall();
   refuseCallable(app, 'heartbeat', 'not-present');

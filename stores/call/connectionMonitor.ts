@@ -9,6 +9,7 @@ import type { UserContext } from '../context';
 import { createTimer, type Lifetime } from '../lifetime';
 import type { SpacesStore } from '../spacesStore';
 import type { AudioStore } from './audioStore';
+import { startListenerWatchdog } from './listenerWatchdog';
 
 const HEARTBEAT_RETRY_MS = SECOND_MS;
 
@@ -40,6 +41,7 @@ export function startConnectionMonitor(
 ): void {
   const heartbeatTimer = createTimer(lifetime);
   const deadlineTimer = createTimer(lifetime);
+  const watchdog = startListenerWatchdog(database, entry.spaceId, lifetime);
   let acknowledgedAtMs = Date.now();
   let latestRequestIndex = 0;
   let hasHeartbeatFailed = false;
@@ -66,7 +68,8 @@ export function startConnectionMonitor(
     }
   }
 
-  function handleSuccess() {
+  function handleSuccess(sentAtMs: number) {
+    watchdog.expectSnapshot(sentAtMs);
     acknowledgedAtMs = Date.now();
     heartbeatTimer.schedule(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     if (!hasHeartbeatFailed) return;
@@ -90,13 +93,14 @@ export function startConnectionMonitor(
     }
     if (!device.isOnline.getValue()) return handleFailure();
 
+    const sentAtMs = Date.now();
     const isCurrent = () =>
       requestIndex === latestRequestIndex && !lifetime.hasEnded();
     clock
       .getState()
       .sampleRequest(() => backend.call('heartbeat', entry))
       .then(
-        () => isCurrent() && handleSuccess(),
+        () => isCurrent() && handleSuccess(sentAtMs),
         (error: unknown) => {
           if (!isCurrent()) return;
           if (getErrorDetails(error).reason === 'not-present') {

@@ -71,7 +71,18 @@ export function createFakeBackend(options = {}) {
 
   const defaultHandlers = {
     getServerTime,
-    heartbeat: getServerTime,
+    heartbeat() {
+      feeds.presence.push(
+        feeds.presence
+          .getValue()
+          .map((row) =>
+            row.userId === USER.userId
+              ? { ...row, lastSeenAtMs: Date.now() }
+              : row,
+          ),
+      );
+      return getServerTime();
+    },
     enterSpace,
     leaveSpace: ({ entryId }) =>
       feeds.spaces.push(removeOccupant((each) => each.entryId === entryId)),

@@ -29,7 +29,11 @@ export function LaunchScreen() {
   }, []);
 
   return (
-    <ScreenFrame background={hasTimedOut ? 'background' : 'stone'}>
+    <ScreenFrame
+      background={hasTimedOut ? 'background' : 'stone'}
+      // The splash screen centres its image in the window, not in the safe area.
+      edges={hasTimedOut ? undefined : []}
+    >
       <ScreenScroll contentContainerStyle={styles.content}>
         {hasTimedOut ? (
           <StatusMessage

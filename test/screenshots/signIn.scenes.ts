@@ -1,3 +1,4 @@
+import { getPorts } from '@/dev/ports';
 import { SIGN_IN_CODE_RESEND_INTERVAL_MS } from '@/domain/limits';
 import { getButton } from '@/test/e2e/support/navigation';
 import { createRotatedPhoto, pickPhoto } from '@/test/e2e/support/photo';
@@ -61,4 +62,22 @@ scene('edit profile', async ({ createUser, openApp, capture, t }) => {
   await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
   await page.getByText(t('settings.editProfile')).click();
   await capture(page, 'edit-profile');
+});
+
+scene('launch', async ({ createUser, openApp, capture, t }) => {
+  const hana = await createUser('Hana');
+  const page = await openApp(hana);
+  await page.getByRole('tablist').waitFor();
+  // Restarts without the stored profile, and with an unresponsive Firestore.
+  await page.route(`**/*:${getPorts().firestore}/**`, () => {});
+  await page.addInitScript(
+    (key) => localStorage.removeItem(key),
+    `engawa/users/${hana.userId}/profile`,
+  );
+  await page.reload();
+
+  await page.getByRole('progressbar').waitFor();
+  await capture(page, 'launch');
+  await getButton(page, t('common.launch.signOut')).waitFor();
+  await capture(page, 'launch-timeout');
 });

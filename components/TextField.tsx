@@ -51,7 +51,9 @@ export function TextField({
       >
         {icon && <Icon name={icon} color="textSecondary" />}
         {labelPosition === 'inline' && (
-          <AppText color="textSecondary">{label}</AppText>
+          <AppText color={inputProps.value ? 'textSecondary' : 'text'}>
+            {label}
+          </AppText>
         )}
         <ThemedInput
           aria-label={label}

@@ -33,8 +33,8 @@ export function installAudioProbe() {
   const TONE_STEP_HZ = 100;
 
   const connections = new Set<RTCPeerConnection>();
-  const capturedTracks: MediaStreamTrack[] = [];
-  const analysers = new WeakMap<MediaStream, AnalyserNode>();
+  let capturedTracks: Pick<MediaStreamTrack, 'readyState'>[] = [];
+  const analysers = new Map<MediaStreamAudioSourceNode, AnalyserNode>();
   let firstHeardAtMs: Record<number, number> = {};
   const lastHeardAtMs: Record<number, number> = {};
   const context = new AudioContext();
@@ -72,12 +72,26 @@ export function installAudioProbe() {
   };
 
   function getAnalyser(stream: MediaStream) {
-    if (!analysers.has(stream)) {
-      const analyser = new AnalyserNode(context, { smoothingTimeConstant: 0 });
-      context.createMediaStreamSource(stream).connect(analyser);
-      analysers.set(stream, analyser);
+    for (const [source, analyser] of analysers) {
+      if (source.mediaStream === stream) return analyser;
     }
-    return analysers.get(stream)!;
+    const source = context.createMediaStreamSource(stream);
+    const analyser = new AnalyserNode(context, { smoothingTimeConstant: 0 });
+    source.connect(analyser);
+    analysers.set(source, analyser);
+    return analyser;
+  }
+
+  /** An ended track would keep its whole call in memory. */
+  function releaseEndedTracks() {
+    capturedTracks = capturedTracks.map((track) =>
+      track.readyState === 'ended' ? { readyState: 'ended' } : track,
+    );
+    for (const source of analysers.keys()) {
+      if (source.mediaStream.active) continue;
+      source.disconnect();
+      analysers.delete(source);
+    }
   }
 
   function samplePlayer(player: HTMLAudioElement) {
@@ -94,10 +108,10 @@ export function installAudioProbe() {
     firstHeardAtMs[toneHz] ??= Date.now();
   }
 
-  setInterval(
-    () => document.querySelectorAll('audio').forEach(samplePlayer),
-    SAMPLE_INTERVAL_MS,
-  );
+  setInterval(() => {
+    releaseEndedTracks();
+    document.querySelectorAll('audio').forEach(samplePlayer);
+  }, SAMPLE_INTERVAL_MS);
 
   window.audioProbe = {
     getFirstHeardAtMs: (toneHz) => firstHeardAtMs[toneHz],

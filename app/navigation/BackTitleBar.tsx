@@ -18,6 +18,7 @@ export function BackTitleBar(props: BackTitleBarProps) {
         label: t('common.back'),
         onPress: () => navigation.goBack(),
       }}
+      hasIconSides={!props.trailing}
       {...props}
     />
   );

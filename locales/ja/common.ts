@@ -19,16 +19,16 @@ export const common: Translation<typeof english> = {
   alertHint: 'タップして様子を見る',
   offline: {
     title: 'オフラインです',
-    message: 'スペースに入るには接続してください。',
+    message: '入るには接続が必要です。',
   },
   discard: {
     title: '変更を破棄しますか？',
-    message: 'ここで変更した内容は保存されません。',
+    message: '変更内容は保存されません。',
     confirm: '破棄',
     cancel: '編集を続ける',
   },
   launch: {
-    slowTitle: 'Engawaに接続できません',
+    slowTitle: '接続できません',
     slowMessage: '通信環境をご確認ください。つながりしだい再開します。',
     signOut: 'ログアウト',
   },

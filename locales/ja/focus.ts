@@ -42,7 +42,7 @@ export const focus: Translation<typeof english> = {
   },
   summary: {
     finished: 'おつかれさま！',
-    stopped: '集中を終了しました',
+    stopped: '集中を終了',
     timeRange: '{{start}}〜{{end}}',
     stoppedBy: '{{name}}さんが終了しました',
     stoppedByYou: 'あなたが終了しました',

@@ -26,7 +26,7 @@ export const friends: Translation<typeof english> = {
     label: 'フレンドを検索',
     clear: '検索をクリア',
     emptyTitle: '見つかりません',
-    emptyMessage: '「{{query}}」に一致する人はいません。',
+    emptyMessage: '「{{query}}」に\n一致する人はいません。',
   },
   status: {
     inSpace: '{{space}}にいます',
@@ -48,33 +48,33 @@ export const friends: Translation<typeof english> = {
   },
   unfriend: {
     label: 'フレンドを解除',
-    title: '{{name}}さんとのフレンドを解除しますか？',
+    title: '{{name}}さんとの\nフレンドを解除しますか？',
     message:
       'お互いのルームとフリースペースに入れなくなります。通話中の場合もすぐに反映されます。',
   },
   block: {
     label: 'ブロック',
-    title: '{{name}}さんをブロックしますか？',
+    title: '{{name}}さんを\nブロックしますか？',
     message:
       '相手はあなたを追加できず、同じ通話にも入れなくなります。相手には通知されません。ブロックは設定から解除できます。',
   },
   empty: {
     title: 'フレンドがいません',
-    message: 'コードを共有するか、相手のコードを入力しましょう。',
+    message: 'コードを共有するか、\n相手のコードを入力します。',
   },
-  offlineMessage: '変更や状況の確認には接続が必要です。',
+  offlineMessage: '変更には接続が必要です。',
   unavailable: {
     title: '読み込めません',
-    message: '通信環境をご確認ください。つながりしだい表示します。',
+    message: '通信環境をご確認ください。\nつながりしだい表示します。',
   },
   blocked: {
     title: 'ブロックリスト',
-    description: 'あなたを追加できず、同じ通話にも入れません。',
-    emptyTitle: 'ブロック中の人はいません',
-    emptyMessage: 'フレンド一覧や通話の画面からブロックできます。',
+    description: 'あなたの追加も、通話への同席もできません。',
+    emptyTitle: 'まだ誰もいません',
+    emptyMessage: 'フレンド一覧や通話画面から\nブロックできます。',
     unnamed: 'ゲスト',
     unblock: '解除',
-    unblockTitle: '{{name}}さんのブロックを解除しますか？',
+    unblockTitle: '{{name}}さんの\nブロックを解除しますか？',
     unblockMessage:
       '相手はもう一度リクエストを送れるようになります。フレンドには自動で戻りません。',
   },

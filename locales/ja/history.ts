@@ -18,8 +18,7 @@ export const history: Translation<typeof english> = {
   goalDone: '達成した目標',
   goalOpen: '目標',
   emptyTitle: 'まだ記録がありません',
-  emptyMessage:
-    'スペースに入って集中を始めると、取り組んだ時間がここに記録されます。',
+  emptyMessage: 'スペースで集中した時間が\nここに記録されます。',
   errorTitle: '記録を読み込めませんでした',
-  offlineMessage: 'オンラインに戻ると記録を読み込みます。',
+  offlineMessage: 'オンラインに戻ると、\n記録を読み込みます。',
 };

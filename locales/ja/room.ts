@@ -17,12 +17,12 @@ export const room: Translation<typeof english> = {
   },
   noFriends: {
     title: 'フレンドがいません',
-    message: '先にルームを保存して、あとから入れるフレンドを選べます。',
+    message: '入れるフレンドは\nあとからでも選べます。',
   },
   delete: {
     action: 'ルームを削除',
-    title: '「{{name}}」を削除しますか？',
-    message: '通話中の人は退出になります。この操作は取り消せません。',
+    title: '「{{name}}」を\n削除しますか？',
+    message: '通話中の人は退出になります。\nこの操作は取り消せません。',
     confirm: '削除',
   },
 };

@@ -21,9 +21,9 @@ export const settings: Translation<typeof english> = {
     summary: '{{onCount}}/{{friendCount}}人',
     description: 'オンの人が入室すると通知します。',
     disabledTitle: '通知はすべてオフです',
-    disabledMessage: 'オンにすると、この設定が使われます。',
+    disabledMessage: 'オンにすると反映されます。',
     enable: '通知をオンにする',
-    emptyMessage: 'フレンドを追加すると、通知する相手をここで選べます。',
+    emptyMessage: 'フレンドを追加すると、\n通知する相手を選べます。',
     othersMuted_other: 'ほか{{count}}人がオフ',
     othersHint: 'フレンド以外の人',
     unmuteOthers: 'オンに戻す',
@@ -44,12 +44,12 @@ export const settings: Translation<typeof english> = {
   signOut: {
     label: 'ログアウト',
     title: 'ログアウトしますか？',
-    message: 'フレンド、ルーム、記録はそのまま残ります。',
+    message: 'フレンド、ルーム、記録は\nそのまま残ります。',
     inCallMessage: '通話から退出します。',
   },
   deleteAccount: {
     label: 'アカウントを削除',
-    title: 'アカウントを削除しますか？',
+    title: 'アカウントを\n削除しますか？',
     message:
       'プロフィール、フレンド、ルーム、フリースペース、集中の記録がすべて削除され、あなたのスペースにいる人の通話も終了します。この操作は取り消せません。',
   },

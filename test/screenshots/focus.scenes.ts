@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { addFocusRecord } from '@/test/e2e/support/focus';
 import { backdateFocus, createRoom, expect, scene } from './support/fixtures';
+import { waitUntilSettled } from './support/phones';
 
 const LONGEST_NAME = 'Wolfeschlegelsteinha';
 const LONGEST_ROOM_NAME = 'Late-night dissertation crunch';
@@ -58,14 +59,23 @@ scene(
       name: t('focus.untilStopped'),
     });
 
-    await getButton(page, t('space.controls.startFocus')).click();
+    async function openSheet() {
+      await getButton(page, t('space.controls.startFocus')).click();
+      // Focusing a field of a moving sheet makes the browser scroll its container.
+      await expect(getButton(page, t('focus.setup.start'))).toBeInViewport({
+        ratio: 1,
+      });
+      await waitUntilSettled(page);
+    }
+
+    await openSheet();
     await goalField.fill('Draft the methods section');
     await goalField.blur();
     await capture(page, 'focus-setup');
 
     // The sheet loses its position over a second round of window and inset changes.
     await getButton(page, t('common.close')).click();
-    await getButton(page, t('space.controls.startFocus')).click();
+    await openSheet();
     await endlessSwitch.click();
     await goalField.fill(`${LONGEST_GOAL}s`);
     await getButton(page, t('focus.setup.start')).click();

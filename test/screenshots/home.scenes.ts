@@ -1,5 +1,6 @@
 import { getPorts } from '@/dev/ports';
 import { DEFAULT_FOCUS_SETTINGS } from '@/domain/focusSettings';
+import { formatLink } from '@/domain/links';
 import { MINUTE_MS } from '@/domain/time';
 import { updateAlertSettings } from '@/test/e2e/support/alerts';
 import { getButton } from '@/test/e2e/support/navigation';
@@ -80,7 +81,14 @@ scene(
     await page.reload();
     await expect(page.getByText(t('home.sections.own'))).toBeVisible();
     await capture(page, 'home-loading');
+
+    const link = formatLink({ kind: 'space', spaceId: hana.freeSpaceId });
+    await page.evaluate((url) => window.engawaDevice.openLink(url), link);
+    await expect(getButton(page, t('common.back'))).toBeVisible();
+    await capture(page, 'space-loading');
     await page.context().setOffline(true);
+    await capture(page, 'space-offline-no-cache');
+    await getButton(page, t('common.back')).click();
     await capture(page, 'home-offline-no-cache');
 
     await createFriends(hana, ['Mio']);

@@ -106,6 +106,10 @@ export function createAudioConnection({
       collector.cancel();
       stopPlayback?.();
       connection.close();
+      // The browser may free a closed connection late; its handlers would retain the call.
+      connection.onicecandidate = null;
+      connection.onconnectionstatechange = null;
+      connection.ontrack = null;
     },
   };
 }

@@ -69,7 +69,7 @@ export const friends: Translation<typeof english> = {
   },
   blocked: {
     title: 'ブロックリスト',
-    description: 'あなたの追加も、通話への同席もできません。',
+    description: 'フレンド追加も通話もできません。',
     emptyTitle: 'まだ誰もいません',
     emptyMessage: 'フレンド一覧や通話画面から\nブロックできます。',
     unnamed: 'ゲスト',
